@@ -1,0 +1,6 @@
+/** The build settings that the app discloses to its user. */
+export interface LegalInfo {
+  modelProviderName: string;
+  privacyUrl: string;
+  termsUrl: string;
+}
