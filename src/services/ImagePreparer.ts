@@ -1,4 +1,4 @@
-import type { ImageSize, JpegPlan } from '../domain/imagePlans';
+import type { ImageSize, JpegPlan } from '@snapsprig/contract';
 
 /** A temporary JPEG without metadata. */
 export interface JpegImage {
