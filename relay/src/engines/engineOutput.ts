@@ -17,6 +17,7 @@ export const WEEKDAYS = [
   'friday',
   'saturday',
 ] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
 
 /**
  * A date as an engine reads it, before `resolveDates`: `2027-06-03`, or `--06-03` without a year,
@@ -25,7 +26,13 @@ export const WEEKDAYS = [
 const partialDateSchema = z.string();
 
 /** The weekday printed beside the date, which selects the year of a year-less date. */
-const weekdaySchema = z.enum(WEEKDAYS).nullable().default(null);
+const weekdaySchema = z
+  .string()
+  .toLowerCase()
+  .pipe(z.enum(WEEKDAYS))
+  .nullable()
+  .default(null)
+  .catch(null);
 
 const engineEventSchema = detectedEventSchema.extend({
   start: partialDateSchema,

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { type Weekday, WEEKDAYS } from '../engines/engineOutput';
+
+// Arithmetic on `YYYY-MM-DD` dates. It runs in UTC, so the relay's own zone has no effect.
+
+const isoDateSchema = z.iso.date();
+const toUtcMidnight = (date: string) => new Date(`${date}T00:00:00Z`);
+const formatDate = (date: Date) => date.toISOString().slice(0, 10);
+
+/** 29 February recurs after at most this many years. */
+const MAX_LEAP_YEAR_INTERVAL = 8;
+
+export function isValidDate(date: string): boolean {
+  return isoDateSchema.safeParse(date).success;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  const result = toUtcMidnight(date);
+  result.setUTCDate(result.getUTCDate() + dayCount);
+  return formatDate(result);
+}
+
+/** Tells whether `date` is more than `monthCount` calendar months after `origin`. */
+export function exceedsMonths(
+  origin: string,
+  date: string,
+  monthCount: number,
+): boolean {
+  const [from, to] = [toUtcMidnight(origin), toUtcMidnight(date)];
+  const monthDifference =
+    (to.getUTCFullYear() - from.getUTCFullYear()) * 12 +
+    (to.getUTCMonth() - from.getUTCMonth());
+  return monthDifference === monthCount
+    ? to.getUTCDate() > from.getUTCDate()
+    : monthDifference > monthCount;
+}
+
+export function getWeekday(date: string): Weekday {
+  return WEEKDAYS[toUtcMidnight(date).getUTCDay()] as Weekday;
+}
+
+/**
+ * Lists the dates on which `monthDay` (`MM-DD`) falls around `origin`, nearest first.
+ * `upcoming` includes `origin` itself. Both lists are empty for an impossible day.
+ */
+export function listOccurrences(monthDay: string, origin: string) {
+  const firstYear =
+    toUtcMidnight(origin).getUTCFullYear() - MAX_LEAP_YEAR_INTERVAL;
+  const dates = Array.from(
+    { length: 2 * MAX_LEAP_YEAR_INTERVAL + 1 },
+    (_, index) => `${firstYear + index}-${monthDay}`,
+  ).filter(isValidDate);
+  return {
+    past: dates.filter(date => date < origin).reverse(),
+    upcoming: dates.filter(date => date >= origin),
+  };
+}
