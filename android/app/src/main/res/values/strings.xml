@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+  <string name="app_name">Snapsprig</string>
+  <!-- The outline in assets/icon.svg, on a 24 by 24 grid. -->
+  <string name="sprout_path" translatable="false">M14,9.536 V7 a4,4 0,0 1,4 -4 h1.5 a0.5,0.5 0,0 1,0.5 0.5 V5 a4,4 0,0 1,-4 4 a4,4 0,0 0,-4 4 c0,2 1,3 1,5 a5,5 0,0 1,-1 3 M4,9 a5,5 0,0 1,8 4 a5,5 0,0 1,-8 -4 M5,21 h14</string>
+</resources>
