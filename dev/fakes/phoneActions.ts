@@ -23,18 +23,18 @@ export function changeOutsideApp(
   phone.setState({ isForeground, ...changes });
 }
 
-/** Adds one photo per image, captured now, and returns the photos. */
-export function addPhotos(
+/** Adds `image` to Photos, captured now. */
+export function addPhoto(
   phone: Phone,
-  images: readonly Pick<Photo, 'fileName' | 'width' | 'height'>[],
-): Photo[] {
-  const photos = images.map(image => ({
+  image: Pick<Photo, 'fileName' | 'width' | 'height'>,
+): Photo {
+  const photo = {
     ...image,
     assetId: generateId(phone, 'photo'),
     capturedAt: toInstant(getPhoneTime(phone)),
-  }));
-  changeOutsideApp(phone, { photos: [...photos, ...phone.getState().photos] });
-  return photos;
+  };
+  changeOutsideApp(phone, { photos: [photo, ...phone.getState().photos] });
+  return photo;
 }
 
 export function deletePhoto(phone: Phone, assetId: string): void {
