@@ -9,3 +9,19 @@ export const photoAssetSchema = z.object({
   height: z.number(),
 });
 export type PhotoAsset = z.infer<typeof photoAssetSchema>;
+
+/** Copies the asset's own fields out of its argument, which can be a whole record. */
+export function toPhotoAsset({
+  assetId,
+  capturedAt,
+  width,
+  height,
+}: PhotoAsset): PhotoAsset {
+  return { assetId, capturedAt, width, height };
+}
+
+export function removeDuplicateAssets(
+  assets: readonly PhotoAsset[],
+): PhotoAsset[] {
+  return [...new Map(assets.map(asset => [asset.assetId, asset])).values()];
+}

@@ -4,17 +4,22 @@ import {
   dateValueSchema,
 } from '@snapsprig/contract';
 import { z } from 'zod';
-import { type PhotoAsset, photoAssetSchema } from './photoAsset';
+import { type PhotoAsset, photoAssetSchema, toPhotoAsset } from './photoAsset';
+
+/** An item's text and date as extracted, which identify it in a later reply. */
+const originSchema = z.object({
+  text: z.string(),
+  date: z.string().nullable(),
+});
+export type ItemOrigin = z.infer<typeof originSchema>;
 
 const itemShape = {
   id: z.string(),
   screenshotId: z.string(),
   sourceText: z.string().nullable(),
   dateAmbiguities: z.array(z.enum(DATE_AMBIGUITIES)),
-  /** The text and date as extracted, which identify the item in a later reply. Null if added by hand. */
-  origin: z
-    .object({ text: z.string(), date: z.string().nullable() })
-    .nullable(),
+  /** Null for an item that the user added. */
+  origin: originSchema.nullable(),
   editedByUser: z.boolean(),
 };
 
@@ -66,8 +71,8 @@ export const screenshotSchema = photoAssetSchema.extend({
   searchText: z.string(),
   events: z.array(eventSchema),
   tasks: z.array(taskSchema),
-  /** The extracted text of the tasks that the user deleted, which a re-process must not offer. */
-  deletedTaskTexts: z.array(z.string()),
+  /** The tasks that the user deleted, which a re-process must not offer again. */
+  deletedTaskOrigins: z.array(originSchema),
   processedAt: z.iso.datetime().nullable(),
   reviewedAt: z.iso.datetime().nullable(),
   /** The value of `freeUsed` after this record's last charge, or 0 if it was never charged. */
@@ -88,16 +93,10 @@ export const NEW_JOB_FIELDS = {
   hadMalformedReply: false,
 } as const;
 
-export function createScreenshot(
-  id: string,
-  { assetId, capturedAt, width, height }: PhotoAsset,
-): Screenshot {
+export function createScreenshot(id: string, asset: PhotoAsset): Screenshot {
   return {
     id,
-    assetId,
-    capturedAt,
-    width,
-    height,
+    ...toPhotoAsset(asset),
     ...NEW_JOB_FIELDS,
     category: 'other',
     categoryEditedByUser: false,
@@ -108,7 +107,7 @@ export function createScreenshot(
     searchText: '',
     events: [],
     tasks: [],
-    deletedTaskTexts: [],
+    deletedTaskOrigins: [],
     processedAt: null,
     reviewedAt: null,
     freeUsedAfterCharge: 0,
@@ -128,10 +127,26 @@ export function isInQueue({ status }: Screenshot): boolean {
   return status === 'queued' || status === 'processing';
 }
 
+export function requeueInterruptedJob(screenshot: Screenshot): Screenshot {
+  return screenshot.status === 'processing'
+    ? { ...screenshot, status: 'queued' }
+    : screenshot;
+}
+
 /** Returns the status of `screenshot` once it has left the queue. */
 export function getSettledStatus(screenshot: Screenshot): Screenshot['status'] {
   if (!hasResult(screenshot)) return 'failed';
   return screenshot.removedFromPhotos ? 'removed' : 'done';
+}
+
+export function setRemovedFromPhotos(
+  screenshot: Screenshot,
+  removedFromPhotos: boolean,
+): Screenshot {
+  const updated = { ...screenshot, removedFromPhotos, isCleanupPending: false };
+  return isInQueue(updated)
+    ? updated
+    : { ...updated, status: getSettledStatus(updated) };
 }
 
 /** True when the original is gone, or may be: an archived image is written just before deletion. */
@@ -148,4 +163,10 @@ export function compareNewestFirst(
 ): number {
   if (first.capturedAt === second.capturedAt) return 0;
   return first.capturedAt > second.capturedAt ? -1 : 1;
+}
+
+export function getOrigins(
+  items: readonly { origin: ItemOrigin | null }[],
+): ItemOrigin[] {
+  return items.flatMap(({ origin }) => origin ?? []);
 }

@@ -22,3 +22,7 @@ export interface Permissions {
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
 }
+
+export function grantsAccess(status: PermissionStatus | undefined): boolean {
+  return status === 'granted' || status === 'limited';
+}

@@ -1,0 +1,72 @@
+import { toInstant, toTimestamp } from '../../domain/dates';
+import { getAlarmForDue } from '../../domain/reminderPresets';
+import type { ExtractedTask } from '../../domain/screenshot';
+import type { AsyncThunk } from '../types';
+import { changeItem } from './changeItem';
+import { taskKind } from './taskKind';
+import type { Undo } from './undo';
+
+export type TaskFields = Pick<ExtractedTask, 'text' | 'due'>;
+
+const setTaskState = (task: ExtractedTask, state: ExtractedTask['state']) =>
+  changeItem(taskKind, task, stored =>
+    stored && stored.state !== state ? { ...stored, state } : stored,
+  );
+
+export const completeTask = (task: ExtractedTask) => setTaskState(task, 'done');
+
+export const removeReminder = (task: ExtractedTask) =>
+  setTaskState(task, 'open');
+
+/** Reopens a done task, with its reminder if the alarm is still ahead. */
+export const reopenTask =
+  (task: ExtractedTask): AsyncThunk<Undo | null> =>
+  (dispatch, _getState, { clock }) => {
+    const isAlarmAhead =
+      task.remindAt === null || toTimestamp(task.remindAt) > clock.now();
+    return dispatch(
+      setTaskState(
+        task,
+        task.reminderId !== null && isAlarmAhead ? 'reminded' : 'open',
+      ),
+    );
+  };
+
+/** Creates the reminder of `task`, or changes the one that it has. */
+export const setReminder = (
+  task: ExtractedTask,
+  { text, alarmAt }: { text: string; alarmAt: number | null },
+) =>
+  changeItem(taskKind, task, stored => {
+    const remindAt = alarmAt === null ? null : toInstant(alarmAt);
+    if (
+      !stored ||
+      (stored.state === 'reminded' &&
+        stored.remindAt === remindAt &&
+        stored.text === text)
+    )
+      return stored;
+    return {
+      ...stored,
+      text,
+      remindAt,
+      state: 'reminded' as const,
+      editedByUser: stored.editedByUser || stored.text !== text,
+    };
+  });
+
+/** Saves the fields that the user confirmed, creating the task if it is new. */
+export const saveTask = (task: ExtractedTask, fields: TaskFields) =>
+  changeItem(taskKind, task, stored => ({
+    ...(stored ?? task),
+    ...fields,
+    ...(stored?.state === 'reminded' && {
+      remindAt: getAlarmForDue(stored, fields.due),
+    }),
+    dateAmbiguities: [],
+    editedByUser: true,
+    isStale: false,
+  }));
+
+export const deleteTask = (task: ExtractedTask) =>
+  changeItem(taskKind, task, () => null);

@@ -1,0 +1,31 @@
+import { connectivityChanged, foregroundChanged } from './device/deviceSlice';
+import { refreshClock, refreshPermissions } from './device/deviceThunks';
+import { refreshEntitlement } from './entitlement/entitlementThunks';
+import { runUnattended } from './notices/runUnattended';
+import { storageLoaded } from './storageActions';
+import { scanForScreenshots } from './sync/autoSync';
+import type { AppThunk, AsyncThunk } from './types';
+
+/** Reads everything that can change while the app is not running, then runs auto-sync. */
+export const refreshFromDevice = (): AsyncThunk => async dispatch => {
+  dispatch(refreshClock());
+  await Promise.all([
+    dispatch(runUnattended(refreshPermissions())),
+    dispatch(runUnattended(refreshEntitlement())),
+  ]);
+  await dispatch(runUnattended(scanForScreenshots()));
+};
+
+export const launchApp =
+  (): AppThunk =>
+  (dispatch, _getState, { appLifecycle, connectivity, repository }) => {
+    dispatch(storageLoaded(repository.loadAll()));
+    dispatch(foregroundChanged(appLifecycle.isForeground()));
+    void dispatch(refreshFromDevice());
+
+    connectivity.subscribe(isOnline => dispatch(connectivityChanged(isOnline)));
+    appLifecycle.subscribe(isForeground => {
+      dispatch(foregroundChanged(isForeground));
+      if (isForeground) void dispatch(refreshFromDevice());
+    });
+  };

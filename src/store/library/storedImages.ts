@@ -1,0 +1,43 @@
+import { planArchive, planThumbnail } from '../../domain/imagePlans';
+import type { LoadedImage } from '../../services/ImagePreparer';
+import type { AsyncThunk } from '../types';
+import { selectScreenshot } from './librarySelectors';
+import { updateScreenshot } from './saveScreenshots';
+
+export const IMAGE_LOAD_TIMEOUT_MS = 30_000;
+
+const STORED_IMAGES = {
+  thumbnail: { directory: 'thumbnails', planImage: planThumbnail },
+  archivedImage: { directory: 'archive', planImage: planArchive },
+};
+
+/** The field of a record that holds the image's path. */
+type StoredImageField = keyof typeof STORED_IMAGES;
+
+const getImagePath = (screenshotId: string, field: StoredImageField) =>
+  `${STORED_IMAGES[field].directory}/${screenshotId}.jpg`;
+
+/** Writes a JPEG of `image` to the `ImageStore`, then saves its path in `field` of the record. */
+export const storeImage =
+  (
+    screenshotId: string,
+    field: StoredImageField,
+    image: LoadedImage,
+  ): AsyncThunk =>
+  async (dispatch, getState, { imageStore }) => {
+    const path = getImagePath(screenshotId, field);
+    const jpeg = await image.encodeJpeg(STORED_IMAGES[field].planImage(image));
+    await imageStore.save(path, jpeg).finally(() => jpeg.release());
+
+    if (selectScreenshot(getState(), screenshotId))
+      dispatch(updateScreenshot(screenshotId, () => ({ [field]: path })));
+    else await imageStore.remove(path);
+  };
+
+/** Removes by path and not by field, since a file can exist before its path is saved. */
+export const removeStoredImages =
+  (screenshotId: string): AsyncThunk =>
+  async (_dispatch, _getState, { imageStore }) => {
+    await imageStore.remove(getImagePath(screenshotId, 'thumbnail'));
+    await imageStore.remove(getImagePath(screenshotId, 'archivedImage'));
+  };

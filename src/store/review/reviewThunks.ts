@@ -1,0 +1,62 @@
+import { toInstant } from '../../domain/dates';
+import { getUndecidedItems } from '../../domain/review';
+import type {
+  ExtractedEvent,
+  ExtractedTask,
+  Screenshot,
+} from '../../domain/screenshot';
+import type { Undo } from '../items/undo';
+import { updateScreenshots } from '../library/saveScreenshots';
+import type { AppThunk } from '../types';
+import { selectReviewFeed } from './reviewSelectors';
+
+/** Takes `screenshots` out of Review, except any that still has a pending future event. */
+export const markReviewed =
+  (screenshots: readonly Screenshot[]): AppThunk<Undo> =>
+  (dispatch, _getState, { clock }) => {
+    const ids = screenshots.map(({ id }) => id);
+    const now = clock.now();
+    dispatch(
+      updateScreenshots(ids, screenshot =>
+        getUndecidedItems(screenshot, now).events.length > 0
+          ? {}
+          : { reviewedAt: toInstant(now) },
+      ),
+    );
+    return reopenReview(ids);
+  };
+
+export const reopenReview = (screenshotIds: readonly string[]) =>
+  updateScreenshots(screenshotIds, () => ({ reviewedAt: null }));
+
+function moveItems<Item extends ExtractedEvent | ExtractedTask>(
+  items: Item[],
+  itemIds: ReadonlySet<string>,
+  from: Item['state'],
+  to: Item['state'],
+): Item[] {
+  return items.map(item =>
+    itemIds.has(item.id) && item.state === from ? { ...item, state: to } : item,
+  );
+}
+
+/** Dismisses every past event and closes every stale task, in one batch without device writes. */
+export const dismissPastItems = (): AppThunk<Undo> => (dispatch, getState) => {
+  const { past } = selectReviewFeed(getState());
+  const items = [...past.events, ...past.tasks];
+  const itemIds = new Set(items.map(({ id }) => id));
+  const screenshotIds = [
+    ...new Set(items.map(({ screenshotId }) => screenshotId)),
+  ];
+
+  dispatch(
+    updateScreenshots(screenshotIds, ({ events, tasks }) => ({
+      events: moveItems(events, itemIds, 'pending', 'dismissed'),
+      tasks: moveItems(tasks, itemIds, 'open', 'done'),
+    })),
+  );
+  return updateScreenshots(screenshotIds, ({ events, tasks }) => ({
+    events: moveItems(events, itemIds, 'dismissed', 'pending'),
+    tasks: moveItems(tasks, itemIds, 'done', 'open'),
+  }));
+};

@@ -1,0 +1,16 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { deviceSlice } from './device/deviceSlice';
+import { entitlementSlice } from './entitlement/entitlementSlice';
+import { librarySlice } from './library/librarySlice';
+import { noticesSlice } from './notices/noticesSlice';
+import { queueSlice } from './queue/queueSlice';
+import { settingsSlice } from './settings/settingsSlice';
+
+export const rootReducer = combineSlices(
+  deviceSlice,
+  entitlementSlice,
+  librarySlice,
+  noticesSlice,
+  queueSlice,
+  settingsSlice,
+);

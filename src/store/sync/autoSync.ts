@@ -1,0 +1,135 @@
+import { DAY_MS, toInstant, toTimestamp } from '../../domain/dates';
+import { rethrowAs } from '../../domain/OperationError';
+import {
+  type PhotoAsset,
+  removeDuplicateAssets,
+} from '../../domain/photoAsset';
+import { grantsAccess } from '../../services/Permissions';
+import type { PhotoLibrary } from '../../services/PhotoLibrary';
+import { createAppSelector } from '../createAppSelector';
+import { selectPermissions } from '../device/deviceSlice';
+import { requestPermission, requirePermission } from '../device/deviceThunks';
+import {
+  selectEntitlementStatus,
+  selectIsPro,
+} from '../entitlement/entitlementSelectors';
+import { selectScreenshotsByAssetId } from '../library/librarySelectors';
+import { selectScreenshots } from '../library/librarySlice';
+import { noticeRaised } from '../notices/noticesSlice';
+import { enqueueAssets } from '../queue/enqueueAssets';
+import { selectAvailableQuota } from '../queue/queueSelectors';
+import { saveSettings } from '../settings/saveSettings';
+import { selectSettings } from '../settings/settingsSlice';
+import type { AsyncThunk } from '../types';
+
+/** A screenshot can reach the library well after its capture time, as when a cloud library syncs. */
+const SCAN_OVERLAP_MS = DAY_MS;
+
+export const QUOTA_NOTICE = {
+  title: 'Auto-sync is paused',
+  body: 'You have used your free extractions. Upgrade to Pro to keep reading new screenshots.',
+};
+
+/** Returns the assets that auto-sync skipped for lack of quota and that still have no record. */
+export const selectSkippedAssets = createAppSelector(
+  [state => state.settings.skippedAssets, selectScreenshots],
+  (skippedAssets, screenshots) => {
+    if (skippedAssets.length === 0) return skippedAssets;
+    const storedAssetIds = new Set(screenshots.map(({ assetId }) => assetId));
+    return skippedAssets.filter(({ assetId }) => !storedAssetIds.has(assetId));
+  },
+);
+
+/** Turning auto-sync on starts from now, so that it never uploads the backlog. */
+export const setAutoSync =
+  (isEnabled: boolean): AsyncThunk =>
+  async (dispatch, getState, { clock }) => {
+    if (!isEnabled)
+      return dispatch(
+        saveSettings({ autoSync: false, autoSyncEnabledAt: null }),
+      );
+
+    await dispatch(requirePermission('photos'));
+    const now = toInstant(clock.now());
+    dispatch(
+      saveSettings({ autoSync: true, autoSyncEnabledAt: now, lastSyncAt: now }),
+    );
+    // The only notification is the quota notice, which Pro never gets.
+    if (!selectIsPro(getState()))
+      await dispatch(requestPermission('notifications'));
+  };
+
+async function listAssetsAfter(
+  photoLibrary: PhotoLibrary,
+  capturedAfter: number,
+): Promise<PhotoAsset[]> {
+  const assets: PhotoAsset[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await photoLibrary.getScreenshots({
+      pageSize: 200,
+      cursor,
+      capturedAfter,
+    });
+    assets.push(...page.assets);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor !== undefined);
+  return removeDuplicateAssets(assets);
+}
+
+const showQuotaNoticeOnce =
+  (): AsyncThunk =>
+  async (dispatch, getState, { notifier }) => {
+    if (selectSettings(getState()).hasShownQuotaNotice) return;
+    dispatch(saveSettings({ hasShownQuotaNotice: true }));
+    if (getState().device.isForeground)
+      dispatch(noticeRaised('quota-exhausted'));
+    else await notifier.showNotification(QUOTA_NOTICE);
+  };
+
+/** Queues the screenshots taken since the last scan, and records those that exceed the quota. */
+export const scanForScreenshots =
+  (): AsyncThunk =>
+  (dispatch, getState, { clock, locks, photoLibrary }) =>
+    locks.sync.runExclusive(async () => {
+      const { autoSync, autoSyncEnabledAt, lastSyncAt } =
+        selectSettings(getState());
+      const canScan =
+        grantsAccess(selectPermissions(getState()).photos) &&
+        selectEntitlementStatus(getState()) === 'ready';
+      if (!autoSync || autoSyncEnabledAt === null || !canScan) return;
+
+      const scannedAt = toInstant(clock.now());
+      const capturedAfter = Math.max(
+        toTimestamp(autoSyncEnabledAt),
+        toTimestamp(lastSyncAt ?? autoSyncEnabledAt) - SCAN_OVERLAP_MS,
+      );
+      const assets = await listAssetsAfter(photoLibrary, capturedAfter).catch(
+        rethrowAs('photos'),
+      );
+
+      const state = getState();
+      // The user turned auto-sync off, or deleted all data, during the scan.
+      if (state.settings.autoSyncEnabledAt !== autoSyncEnabledAt) return;
+
+      const skippedAssets = selectSkippedAssets(state);
+      const excludedIds = new Set([
+        ...state.settings.ignoredAssetIds,
+        ...skippedAssets.map(({ assetId }) => assetId),
+      ]);
+      const newAssets = assets.filter(
+        ({ assetId }) =>
+          !excludedIds.has(assetId) &&
+          !selectScreenshotsByAssetId(state).has(assetId),
+      );
+      const overQuotaAssets = newAssets.splice(selectAvailableQuota(state));
+
+      dispatch(enqueueAssets(newAssets));
+      dispatch(
+        saveSettings({
+          lastSyncAt: scannedAt,
+          skippedAssets: [...overQuotaAssets, ...skippedAssets],
+        }),
+      );
+      if (overQuotaAssets.length > 0) await dispatch(showQuotaNoticeOnce());
+    });

@@ -1,0 +1,17 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { rootReducer } from './rootReducer';
+import type { StoreContext } from './storeContext';
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  StoreContext,
+  UnknownAction
+>;
+export type AsyncThunk<Result = void> = AppThunk<Promise<Result>>;
