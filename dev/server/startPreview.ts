@@ -16,7 +16,7 @@ runUntilTerminated(async () => {
   const outputDirectory = path.resolve(`dev/.expo/preview-${pagePort}`);
 
   const build = spawnExpo(
-    ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
+    ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
     {
       EXPO_PUBLIC_DEV_RELAY_URL: RELAY_PATH,
     },
