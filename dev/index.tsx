@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Installs the chunk loader behind `import()`.
+import 'expo';
 import './browser.css';
 import './theme.css';
 import type { ReactNode } from 'react';
