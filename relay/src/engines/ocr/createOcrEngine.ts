@@ -1,0 +1,31 @@
+import { availableParallelism } from 'node:os';
+import type { ExtractionEngine } from '../ExtractionEngine';
+import { interpretPage } from './interpretation/interpretPage';
+import { createPage } from './interpretation/Page';
+import { getLocaleLanguage } from './language';
+import { analyzeLayout } from './layout/analyzeLayout';
+import { recognizeText } from './recognition/recognizeText';
+import { TesseractPool } from './recognition/TesseractPool';
+
+/** The app sends at most four requests at once. */
+const MAX_DEFAULT_WORKER_COUNT = 4;
+
+/** Creates the keyless engine, which reads screenshots offline with Tesseract and layout rules. */
+export async function createOcrEngine({
+  workerCount = Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT),
+}: { workerCount?: number } = {}): Promise<ExtractionEngine> {
+  const pool = new TesseractPool(workerCount);
+  await pool.loadLanguage('en');
+  return {
+    name: 'ocr',
+    // The extra request has its image prepared while every worker is busy.
+    concurrency: workerCount + 1,
+    async extract({ image, capturedAt, locale }) {
+      const text = await recognizeText(image, getLocaleLanguage(locale), pool);
+      return interpretPage(
+        createPage(analyzeLayout(text), text.language, capturedAt, locale),
+      );
+    },
+    close: () => pool.close(),
+  };
+}

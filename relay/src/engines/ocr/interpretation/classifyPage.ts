@@ -1,0 +1,49 @@
+import type { Category } from '@snapsprig/contract';
+import { maxBy } from 'es-toolkit';
+import { CATEGORY_TERMS } from '../vocabulary/categories';
+import { AMOUNT } from '../vocabulary/facts';
+import { countWords } from '../text';
+import type { Page } from './Page';
+
+const MIN_SCORE = 2;
+const MIN_PARAGRAPH_WORDS = 15;
+
+/** Scores each category by its terms on the page, by the layout, and by the items found so far. */
+export function classifyPage(
+  page: Page,
+  { eventCount = 0, taskCount = 0 } = {},
+): Category {
+  if (page.isChat) return 'chat';
+  const { blocks, buttons, bodySize } = page;
+  const text = [...blocks, ...buttons].map(block => block.text).join('\n');
+  const headings = blocks
+    .filter((block, index) => index === 0 || block.size > 1.3 * bodySize)
+    .map(block => block.text)
+    .join('\n');
+  const hasAmount = blocks.some(block => AMOUNT.test(block.text));
+  const bonuses: Partial<Record<Category, number>> = {
+    travel: eventCount > 0 ? 0.5 : 0,
+    receipt: hasAmount ? 0 : -2,
+    shopping: hasAmount ? 1 : -1,
+    event: eventCount > 0 ? 1 + Math.min(eventCount, 3) : -1,
+    reminder: Math.min(1.5 * taskCount, eventCount > 0 ? 1 : 5),
+    note:
+      blocks.some(block => countWords(block.text) >= MIN_PARAGRAPH_WORDS) &&
+      eventCount + taskCount === 0
+        ? 2
+        : 0,
+    other: /\d°/.test(text) ? 1 : 0,
+  };
+  const best = maxBy(
+    CATEGORY_TERMS.map(([category, terms]) => ({
+      category,
+      score:
+        terms.countIn(text) +
+        terms.countIn(headings) +
+        (bonuses[category] ?? 0),
+    })),
+    ({ score }) => score,
+  );
+  if (best && best.score >= MIN_SCORE) return best.category;
+  return taskCount > 0 ? 'reminder' : 'other';
+}

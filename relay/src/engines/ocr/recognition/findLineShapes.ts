@@ -1,0 +1,137 @@
+import {
+  type Box,
+  containsBox,
+  getAspectRatio,
+  getGapX,
+  getGapY,
+  getHeight,
+  getWidth,
+  isSameRow,
+  uniteBoxes,
+} from '../geometry';
+import { type Bitmap, type Component, findComponents } from './bitmap';
+import { findIconMarks, isEmptyCheckbox, isSquareShape } from './icons';
+import { type LineStyle, measureLine } from './measureLine';
+
+/** One line of text, before its characters are recognized. */
+export interface LineShape extends Box, LineStyle {
+  /** The icon, bullet or checkbox directly to the left. */
+  marker?: Box & { isEmptyCheckbox: boolean };
+}
+
+interface Chain {
+  box: Box;
+  marks: Component[];
+}
+
+/** Above the amplitude of JPEG ringing. */
+const MIN_INK = 36;
+const MIN_GLYPH_HEIGHT = 7;
+const MIN_ICON_HEIGHT = 26;
+const MAX_GLYPH_HEIGHT = 220;
+/** Bounds the work on textures and noise. A dense page of text has about 4,000 marks. */
+const MAX_MARK_COUNT = 12_000;
+const MAX_LINE_COUNT = 200;
+
+function findMarks(ink: Bitmap): Component[] {
+  const mask = new Uint8Array(ink.pixels.length);
+  for (let index = 0; index < mask.length; index++)
+    if ((ink.pixels[index] ?? 0) >= MIN_INK) mask[index] = 1;
+  const isRule = (mark: Component) =>
+    getWidth(mark) > Math.max(48, 1.5 * getHeight(mark)) &&
+    (mark.area < 3.2 * getWidth(mark) ||
+      mark.runs.length < 1.5 * getHeight(mark));
+  return findComponents({ ...ink, pixels: mask })
+    .filter(
+      mark =>
+        mark.area > 2 && getHeight(mark) <= MAX_GLYPH_HEIGHT && !isRule(mark),
+    )
+    .slice(0, MAX_MARK_COUNT)
+    .sort((a, b) => a.left - b.left);
+}
+
+function continuesChain({ box, marks }: Chain, mark: Box): boolean {
+  const [lineHeight, markHeight] = [getHeight(box), getHeight(mark)];
+  const gap = getGapX(box, mark);
+  if (
+    gap > lineHeight ||
+    getGapY(box, mark) >= 0 ||
+    markHeight > 2.1 * lineHeight
+  )
+    return false;
+
+  // An icon is centered beside its text, whereas a one-letter word stands on the baseline.
+  const isAfterIcon =
+    lineHeight >= MIN_ICON_HEIGHT &&
+    gap > 0.15 * lineHeight &&
+    (mark.bottom < box.bottom - 0.1 * lineHeight ||
+      markHeight < 0.6 * lineHeight) &&
+    getAspectRatio(box) < 2 &&
+    isSquareShape(marks);
+  if (isAfterIcon) return false;
+
+  const isPunctuation = markHeight < 0.42 * lineHeight;
+  return isPunctuation
+    ? gap < 0.7 * lineHeight
+    : isSameRow(box, mark) && gap < 1.3 * markHeight;
+}
+
+/** Chains `marks`, given from left to right, into lines. */
+function chainMarks(marks: readonly Component[]): Chain[] {
+  const chains: Chain[] = [];
+  for (const mark of marks) {
+    const chain = chains.find(candidate => continuesChain(candidate, mark));
+    if (chain) {
+      chain.marks.push(mark);
+      chain.box = uniteBoxes([chain.box, mark]);
+    } else if (getHeight(mark) >= MIN_GLYPH_HEIGHT) {
+      chains.push({ box: uniteBoxes([mark]), marks: [mark] });
+    }
+  }
+  return chains;
+}
+
+/** Finds the lines of text in reading order, without the icons and emoji at their ends. */
+export function findLineShapes(ink: Bitmap): LineShape[] {
+  const icons: Component[][] = [];
+  const lines: Component[][] = [];
+  for (const { box, marks } of chainMarks(findMarks(ink))) {
+    const leadingIcon = isSquareShape(marks)
+      ? marks
+      : findIconMarks(marks, marks[0]);
+    const remainder = marks.filter(mark => !leadingIcon.includes(mark));
+    const trailingIcon = findIconMarks(
+      remainder,
+      remainder.find(({ right }) => right === box.right),
+    );
+    if (leadingIcon.length > 0) icons.push(leadingIcon);
+    const isCropped = box.top <= 1 || box.bottom >= ink.height - 1;
+    if (remainder.length > 0 && !isCropped)
+      lines.push(remainder.filter(mark => !trailingIcon.includes(mark)));
+  }
+
+  const markers = icons.map(marks => ({
+    ...uniteBoxes(marks),
+    isEmptyCheckbox: isEmptyCheckbox(marks),
+  }));
+  return lines
+    .map(marks => measureLine(marks, ink))
+    .filter(
+      (line, _, all) =>
+        ![...markers, ...all].some(
+          other => other !== line && containsBox(other, line),
+        ),
+    )
+    .map(line => ({
+      ...line,
+      marker: markers.findLast(
+        marker =>
+          marker.right <= line.left &&
+          getGapX(marker, line) < 3.5 * line.size &&
+          getGapY(marker, line) < 0,
+      ),
+    }))
+
+    .sort((a, b) => (isSameRow(a, b) ? a.left - b.left : a.top - b.top))
+    .slice(0, MAX_LINE_COUNT);
+}
