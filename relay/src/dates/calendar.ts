@@ -7,6 +7,9 @@ const isoDateSchema = z.iso.date();
 const toUtcMidnight = (date: string) => new Date(`${date}T00:00:00Z`);
 const formatDate = (date: Date) => date.toISOString().slice(0, 10);
 
+/** A year in which every month and day exists. */
+export const LEAP_YEAR = 2000;
+
 /** 29 February recurs after at most this many years. */
 const MAX_LEAP_YEAR_INTERVAL = 8;
 
@@ -20,19 +23,24 @@ export function addDays(date: string, dayCount: number): string {
   return formatDate(result);
 }
 
-/** Tells whether `date` is more than `monthCount` calendar months after `origin`. */
-export function exceedsMonths(
-  origin: string,
-  date: string,
+/** Tells whether two dates, in either order, are at most `monthCount` calendar months apart. */
+export function isWithinMonths(
+  first: string,
+  second: string,
   monthCount: number,
 ): boolean {
-  const [from, to] = [toUtcMidnight(origin), toUtcMidnight(date)];
+  if (second < first) return isWithinMonths(second, first, monthCount);
+  const [from, to] = [toUtcMidnight(first), toUtcMidnight(second)];
   const monthDifference =
     (to.getUTCFullYear() - from.getUTCFullYear()) * 12 +
     (to.getUTCMonth() - from.getUTCMonth());
   return monthDifference === monthCount
-    ? to.getUTCDate() > from.getUTCDate()
-    : monthDifference > monthCount;
+    ? to.getUTCDate() <= from.getUTCDate()
+    : monthDifference < monthCount;
+}
+
+export function getYear(date: string): number {
+  return toUtcMidnight(date).getUTCFullYear();
 }
 
 export function getWeekday(date: string): Weekday {
@@ -44,8 +52,7 @@ export function getWeekday(date: string): Weekday {
  * `upcoming` includes `origin` itself. Both lists are empty for an impossible day.
  */
 export function listOccurrences(monthDay: string, origin: string) {
-  const firstYear =
-    toUtcMidnight(origin).getUTCFullYear() - MAX_LEAP_YEAR_INTERVAL;
+  const firstYear = getYear(origin) - MAX_LEAP_YEAR_INTERVAL;
   const dates = Array.from(
     { length: 2 * MAX_LEAP_YEAR_INTERVAL + 1 },
     (_, index) => `${firstYear + index}-${monthDay}`,

@@ -1,4 +1,4 @@
-import { addDays, isValidDate } from './calendar';
+import { addDays, isValidDate, LEAP_YEAR } from './calendar';
 
 /** A date as an engine reads it. Any part may be missing. */
 export interface PartialDate {
@@ -18,8 +18,6 @@ const OFFSET = String.raw`(?<utc>Z)|(?<offsetHour>[+-](?:0\d|1[0-4]))(?::?(?<off
 const PARTIAL_DATE_PATTERN = new RegExp(
   `^(?:${DATE})?(?:[T ]?${TIME}(?:${OFFSET})?)?$`,
 );
-
-const LEAP_YEAR = '2000';
 
 /** Returns no part at all where `text` is malformed or names an impossible date or time. */
 export function parsePartialDate(text: string): PartialDate {

@@ -1,8 +1,6 @@
-import { addDays, listOccurrences } from './calendar';
+import { addDays } from './calendar';
+import { findEndDate } from './dateRange';
 import { formatDateValue, type PartialDate } from './partialDate';
-
-/** "5 June – 3 June" is a reversed range, and not one that lasts a year. */
-const MAX_REVERSED_DAYS = 31;
 
 /** "22:00 – 02:00" crosses midnight, whereas "15:00 – 14:00" is a reversed range. */
 const MAX_OVERNIGHT_MS = 18 * 60 * 60_000;
@@ -14,16 +12,6 @@ function toTimestamp(
   return Date.parse(formatDateValue(date, { time, offset }));
 }
 
-/** Returns the day that `end` names in a range from `startDate`, or `startDate` if it names none. */
-export function resolveEndDate(
-  startDate: string,
-  { date, monthDay }: PartialDate,
-): string {
-  if (date || !monthDay) return date ?? startDate;
-  const earliestDate = addDays(startDate, -MAX_REVERSED_DAYS);
-  return listOccurrences(monthDay, earliestDate).upcoming[0] ?? startDate;
-}
-
 /**
  * Returns the end of the event that begins with `start` on `startDate`. It is null, which the app
  * shows as an estimate, where `end` is missing or not after the start.
@@ -33,8 +21,8 @@ export function resolveEnd(
   start: PartialDate,
   end: PartialDate,
 ): string | null {
-  const endDate = resolveEndDate(startDate, end);
-  if (!start.time) return end.monthDay && endDate >= startDate ? endDate : null;
+  const endDate = findEndDate(startDate, end);
+  if (!start.time) return endDate > startDate ? endDate : null;
   if (!end.time) {
     return endDate > startDate
       ? formatDateValue(endDate, { ...end, time: '23:59:00' })

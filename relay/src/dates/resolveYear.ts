@@ -1,12 +1,7 @@
 import type { Weekday } from '../engines/engineOutput';
-import {
-  addDays,
-  exceedsMonths,
-  getWeekday,
-  listOccurrences,
-} from './calendar';
+import { getWeekday, isWithinMonths, listOccurrences } from './calendar';
+import { findEndDate, findStartDate } from './dateRange';
 import type { PartialDate } from './partialDate';
-import { resolveEndDate } from './resolveEnd';
 
 /** A year-less date further ahead than this may equally be a recent past one. */
 const MAX_UNAMBIGUOUS_MONTHS = 6;
@@ -33,12 +28,11 @@ export function resolveYear(
   { captureDate, weekday, end = {} }: YearContext,
 ): ResolvedDate | null {
   if (!monthDay) return null;
-
-  // In "28 December – 3 January 2027", the end states the year of both dates.
-  const statedDate =
-    date ??
-    (end.date && listOccurrences(monthDay, addDays(end.date, 1)).past[0]);
-  if (statedDate) return { date: statedDate, isYearAmbiguous: false };
+  if (date) return { date, isYearAmbiguous: false };
+  if (end.date) {
+    const startDate = findStartDate(monthDay, end.date);
+    return startDate ? { date: startDate, isYearAmbiguous: false } : null;
+  }
 
   const { past, upcoming } = listOccurrences(monthDay, captureDate);
   const [previousDate] = past;
@@ -46,26 +40,23 @@ export function resolveYear(
   if (!previousDate || !nextDate) return null;
 
   if (weekday) {
-    const match = [
-      ...upcoming.filter(
-        candidate => !exceedsMonths(captureDate, candidate, MAX_WEEKDAY_MONTHS),
-      ),
-      ...past.filter(
-        candidate => !exceedsMonths(candidate, captureDate, MAX_WEEKDAY_MONTHS),
-      ),
-    ].find(candidate => getWeekday(candidate) === weekday);
+    const match = [...past, ...upcoming].find(
+      candidate =>
+        getWeekday(candidate) === weekday &&
+        isWithinMonths(captureDate, candidate, MAX_WEEKDAY_MONTHS),
+    );
     return {
       date: match ?? nextDate,
       isYearAmbiguous: !match || match > nextDate,
     };
   }
 
-  const isInProgress = resolveEndDate(previousDate, end) >= captureDate;
+  const isInProgress = findEndDate(previousDate, end) >= captureDate;
   return isInProgress
     ? { date: previousDate, isYearAmbiguous: false }
     : {
         date: nextDate,
-        isYearAmbiguous: exceedsMonths(
+        isYearAmbiguous: !isWithinMonths(
           captureDate,
           nextDate,
           MAX_UNAMBIGUOUS_MONTHS,
