@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import { fastify, type FastifyInstance } from 'fastify';
 import type { RelayConfig } from './config';
 import type { ExtractionEngine } from './engines/ExtractionEngine';
+import { drainConnectionsOnClose } from './http/drainConnections';
 import { registerExtractRoute } from './http/extractRoute';
 import { createLoggerOptions, type LogStream } from './http/logging';
 import { sendError } from './http/sendError';
@@ -27,11 +28,17 @@ export async function createRelay({
     logger: createLoggerOptions(config.logLevel, logStream),
     trustProxy: config.trustProxy,
     requestTimeout: UPLOAD_TIMEOUT_MS,
+    // With Node's defaults for these two, a stalled upload would last up to 90 s.
+    http: {
+      headersTimeout: UPLOAD_TIMEOUT_MS,
+      connectionsCheckingInterval: 1000,
+    },
     // Fastify's own replies for these two cases do not have the contract's error body.
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
 
+  relay.removeAllContentTypeParsers();
   relay.setErrorHandler(sendError);
   relay.setNotFoundHandler(() => {
     throw new RelayError(
@@ -40,11 +47,7 @@ export async function createRelay({
     );
   });
 
-  // `close` waits for every connection, and a keep-alive connection outlasts its last reply.
-  relay.addHook('onSend', (_request, reply, _payload, done) => {
-    if (!relay.server.listening) reply.header('connection', 'close');
-    done();
-  });
+  drainConnectionsOnClose(relay);
   relay.addHook('onClose', () => engine.close());
 
   await relay.register(cors, {

@@ -15,7 +15,6 @@ export async function registerExtractRoute(
   relay: FastifyInstance,
   { engine, config }: { engine: ExtractionEngine; config: RelayConfig },
 ): Promise<void> {
-  relay.removeAllContentTypeParsers();
   await relay.register(multipart);
   await relay.register(rateLimit, { global: false });
 

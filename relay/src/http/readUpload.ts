@@ -14,7 +14,19 @@ const FORM_LIMITS = {
 };
 const MAX_BODY_BYTES = MAX_IMAGE_BYTES + 16 * 1024;
 
+/** The contract checks only a tag's characters, and `Intl` throws on a tag such as `en-a`. */
+function isWellFormedLocale(locale: string): boolean {
+  try {
+    return Boolean(new Intl.Locale(locale));
+  } catch {
+    return false;
+  }
+}
+
 const formSchema = requestFieldsSchema.extend({
+  locale: requestFieldsSchema.shape.locale.pipe(
+    z.string().refine(isWellFormedLocale, 'Expected a BCP 47 language tag'),
+  ),
   image: z.instanceof(Buffer, { error: 'Expected a file' }),
 });
 

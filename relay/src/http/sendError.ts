@@ -1,25 +1,22 @@
 import { ERROR_STATUS_CODES, type ErrorReply } from '@snapsprig/contract';
-import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { RelayError } from '../RelayError';
 
 /** Discards the message of any other error, since it may quote the request or extracted text. */
-function toRelayError(error: unknown): RelayError {
+function toRelayError(error: FastifyError | RelayError): RelayError {
   if (error instanceof RelayError) return error;
-  if (error instanceof errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE) {
+  if (error.statusCode && error.statusCode < 500) {
     return new RelayError(
       'invalid_request',
-      'Content-Type must be multipart/form-data.',
+      'The request needs a valid URL and a multipart/form-data body.',
     );
-  }
-  if (error instanceof errorCodes.FST_ERR_BAD_URL) {
-    return new RelayError('invalid_request', 'The URL is malformed.');
   }
   return new RelayError('internal_error', 'The relay failed unexpectedly.');
 }
 
 /** Logs `error` and replies with the contract's error body. */
 export function sendError(
-  error: unknown,
+  error: FastifyError | RelayError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
