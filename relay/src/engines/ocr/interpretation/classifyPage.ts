@@ -1,8 +1,8 @@
 import type { Category } from '@snapsprig/contract';
 import { maxBy } from 'es-toolkit';
+import { countWords } from '../text';
 import { CATEGORY_TERMS } from '../vocabulary/categories';
 import { AMOUNT } from '../vocabulary/facts';
-import { countWords } from '../text';
 import type { Page } from './Page';
 
 const MIN_SCORE = 2;

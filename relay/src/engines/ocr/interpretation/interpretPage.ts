@@ -1,10 +1,10 @@
 import { difference, uniqBy } from 'es-toolkit';
 import type { EngineOutput } from '../../engineOutput';
 import { findEvents } from '../events/findEvents';
-import { formatHeading, trimPhrase } from '../text';
 import { createTask, getTaskWording } from '../tasks/createTask';
 import { findListItems } from '../tasks/findListItems';
 import { findProseTasks } from '../tasks/findProseTasks';
+import { formatHeading, trimPhrase } from '../text';
 import { TASK_BUTTONS } from '../vocabulary/tasks';
 import { classifyPage } from './classifyPage';
 import { findHeading } from './findHeading';
