@@ -68,6 +68,7 @@
   height: 52px;
   border: 0;
   border-radius: 26px;
+  box-shadow: 0 16px 12px 24px var(--backdrop);
   background: var(--primary);
   color: var(--on-primary);
   font: 1rem var(--font-bold);

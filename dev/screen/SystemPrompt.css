@@ -124,5 +124,24 @@
   width: 24px;
   height: 24px;
   margin: 8px;
-  accent-color: var(--system-action);
+  border: 2px solid #ffffff;
+  border-radius: 50%;
+  background: rgb(0 0 0 / 25%);
+  box-shadow: 0 0 3px rgb(0 0 0 / 60%);
+  appearance: none;
+}
+
+.photo-selection input:checked {
+  background: #0062cc;
+}
+
+.photo-selection input:checked::after {
+  content: '';
+  display: block;
+  width: 4px;
+  height: 9px;
+  margin: 3px auto;
+  border: solid #ffffff;
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
 }

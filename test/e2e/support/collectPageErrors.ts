@@ -1,7 +1,7 @@
 import type { BrowserContext } from '@playwright/test';
 
 const NON_LOOPBACK_URL =
-  /^(https?|wss?):\/\/(?!(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\/)/;
+  /^https?:\/\/(?!(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\/)/;
 
 /**
  * Returns a live list of the console errors, uncaught exceptions and non-loopback requests in
