@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { toInstant } from '../../domain/dates';
 import type { PhotoAsset } from '../../domain/photoAsset';
-import type { Permissions } from '../../services/Permissions';
+import { grantsAccess, type Permissions } from '../../services/Permissions';
 import type {
   PhotoLibrary,
   ScreenshotPage,
@@ -60,8 +60,7 @@ export function createPhotoLibrary(
 
   // Without access, the library prompts on iOS and reports an empty library on Android.
   async function hasAccess() {
-    const status = await permissions.getStatus('photos');
-    return status === 'granted' || status === 'limited';
+    return grantsAccess(await permissions.getStatus('photos'));
   }
 
   async function assertAccess() {
