@@ -9,8 +9,6 @@ import {
 import { countItems, getUndecidedItems } from './review';
 import { getOrigins, getSettledStatus, type Screenshot } from './screenshot';
 
-const UNTITLED = 'Screenshot';
-
 /**
  * Returns `screenshot` with the result `extraction`. Items that the user decided, edited or added
  * are kept, and neither they nor deleted tasks are offered again.
@@ -22,7 +20,7 @@ export function applyExtraction(
 ): Screenshot {
   const result: Screenshot = {
     ...screenshot,
-    title: extraction.title || UNTITLED,
+    title: extraction.title || screenshot.title,
     category: screenshot.categoryEditedByUser
       ? screenshot.category
       : extraction.category,

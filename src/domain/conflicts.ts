@@ -5,7 +5,6 @@ import { getEventRange } from './eventTiming';
 import type { ExtractedEvent } from './screenshot';
 
 export interface Conflict {
-  /** `duplicate` and `same-start` need the user's answer before a write. `overlap` only informs. */
   kind: 'duplicate' | 'same-start' | 'overlap';
   entry: CalendarEntry;
 }
@@ -21,6 +20,11 @@ export function getDuplicateKey({
   start,
 }: Pick<ComparableEvent, 'title' | 'start'>): string {
   return `${toTimestamp(start)} ${foldText(title).replace(/ /g, '')}`;
+}
+
+/** Tells whether the entry may be the event itself. Any other overlap only informs. */
+export function needsAnswer(conflict: Conflict | null): boolean {
+  return conflict !== null && conflict.kind !== 'overlap';
 }
 
 export function isWrittenFor(entry: CalendarEntry, itemId: string): boolean {

@@ -100,7 +100,7 @@ export function createScreenshot(id: string, asset: PhotoAsset): Screenshot {
     ...NEW_JOB_FIELDS,
     category: 'other',
     categoryEditedByUser: false,
-    title: '',
+    title: 'Screenshot',
     summary: '',
     keyPoints: [],
     keywords: '',

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
+import { deviceQueries } from './device/deviceQueries';
 import { launchApp } from './launchApp';
 import { createListeners } from './listeners';
 import { rootReducer } from './rootReducer';
@@ -17,7 +18,7 @@ export function createAppStore(services: Services) {
         // Both checks walk the whole library on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createListeners()),
+      }).concat(deviceQueries.middleware, createListeners()),
   });
   store.dispatch(launchApp());
   return store;

@@ -1,3 +1,4 @@
+import { invalidateTags } from './device/deviceQueries';
 import { connectivityChanged, foregroundChanged } from './device/deviceSlice';
 import { refreshClock, refreshPermissions } from './device/deviceThunks';
 import { refreshEntitlement } from './entitlement/entitlementThunks';
@@ -9,6 +10,7 @@ import type { AppThunk, AsyncThunk } from './types';
 /** Reads everything that can change while the app is not running, then runs auto-sync. */
 export const refreshFromDevice = (): AsyncThunk => async dispatch => {
   dispatch(refreshClock());
+  dispatch(invalidateTags(['Photos', 'Calendar', 'Destinations']));
   await Promise.all([
     dispatch(runUnattended(refreshPermissions())),
     dispatch(runUnattended(refreshEntitlement())),

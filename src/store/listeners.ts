@@ -1,5 +1,4 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { runCleanup, selectIsCleanupDue } from './cleanup/cleanupThunks';
 import { selectIsPastExpiry } from './entitlement/entitlementSelectors';
 import { refreshEntitlement } from './entitlement/entitlementThunks';
 import { runUnattended } from './notices/runUnattended';
@@ -31,7 +30,6 @@ export function createListeners() {
 
   runOnChange(selectNextJobId, startNextJob());
   runOnChange(selectIdsToPrepare, updatePreparations());
-  runOnChange(selectIsCleanupDue, runCleanup());
   runOnChange(selectIsPastExpiry, refreshEntitlement());
   return middleware;
 }

@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { deviceQueries } from './device/deviceQueries';
 import { deviceSlice } from './device/deviceSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
 import { librarySlice } from './library/librarySlice';
@@ -7,6 +8,7 @@ import { queueSlice } from './queue/queueSlice';
 import { settingsSlice } from './settings/settingsSlice';
 
 export const rootReducer = combineSlices(
+  deviceQueries,
   deviceSlice,
   entitlementSlice,
   librarySlice,

@@ -8,9 +8,8 @@ import { saveSettings } from '../settings/saveSettings';
 import type { AppThunk, AsyncThunk, RootState } from '../types';
 import { removeFromPhotos } from './removeFromPhotos';
 
-export const selectCleanupBatch = createAppSelector(
-  [selectScreenshots],
-  screenshots => screenshots.filter(({ isCleanupPending }) => isCleanupPending),
+const selectCleanupBatch = createAppSelector([selectScreenshots], screenshots =>
+  screenshots.filter(({ isCleanupPending }) => isCleanupPending),
 );
 
 /** Cleanup waits for the queue, so that one prompt covers the whole batch. */
@@ -25,7 +24,7 @@ export function selectIsCleanupDue(state: RootState): boolean {
 }
 
 /** Takes `screenshots` out of cleanup, so that the user is not asked about them again. */
-export const endCleanup = (screenshots: readonly Screenshot[]) =>
+const endCleanup = (screenshots: readonly Screenshot[]) =>
   updateScreenshots(
     screenshots.map(({ id }) => id),
     () => ({ isCleanupPending: false }),
@@ -38,24 +37,24 @@ export const setCleanupEnabled =
     dispatch(saveSettings({ cleanupAfterProcess: isEnabled }));
   };
 
-/** Removes the originals of `batch`, which stays pending only if the app left the foreground. */
-export const cleanUpBatch =
-  (batch: readonly Screenshot[]): AsyncThunk =>
-  async dispatch => {
-    let outcome;
-    try {
-      outcome = await dispatch(removeFromPhotos(batch));
-    } finally {
-      if (outcome !== 'postponed') dispatch(endCleanup(batch));
-    }
-  };
-
-/** Cleans up where the OS asks the user. Elsewhere the UI asks, then dispatches `cleanUpBatch`. */
+/**
+ * Removes the originals of each batch that is due. A batch is asked about once, and stays pending
+ * only if the app left the foreground first. `askUser` stands in where the OS shows no prompt.
+ */
 export const runCleanup =
-  (): AsyncThunk =>
+  (askUser: (screenshotCount: number) => Promise<boolean>): AsyncThunk =>
   (dispatch, getState, { locks, photoLibrary }) =>
     locks.cleanup.runExclusive(async () => {
-      while (photoLibrary.confirmsDeletion && selectIsCleanupDue(getState())) {
-        await dispatch(cleanUpBatch(selectCleanupBatch(getState())));
+      while (selectIsCleanupDue(getState())) {
+        const batch = selectCleanupBatch(getState());
+        let isPostponed = false;
+        try {
+          if (photoLibrary.confirmsDeletion || (await askUser(batch.length))) {
+            isPostponed =
+              (await dispatch(removeFromPhotos(batch))) === 'postponed';
+          }
+        } finally {
+          if (!isPostponed) dispatch(endCleanup(batch));
+        }
       }
     });

@@ -14,7 +14,7 @@ import { IMAGE_LOAD_TIMEOUT_MS, storeImage } from '../library/storedImages';
 import type { AsyncThunk } from '../types';
 
 /** `hidden` means that limited or revoked access makes it impossible to tell. */
-type OriginalStatus = 'present' | 'removed' | 'hidden';
+export type OriginalStatus = 'present' | 'removed' | 'hidden';
 
 /** Looks for the original in Photos, and records a deletion or a recovery made elsewhere. */
 export const verifyOriginal =

@@ -9,8 +9,6 @@ interface DeviceState {
   now: number;
   isOnline: boolean;
   isForeground: boolean;
-  /** Increases whenever the photo library may have changed. */
-  photoLibraryRevision: number;
   /** A status is absent until it has been read. */
   permissions: Partial<Record<PermissionName, PermissionStatus>>;
 }
@@ -19,7 +17,6 @@ const initialState: DeviceState = {
   now: 0,
   isOnline: true,
   isForeground: false,
-  photoLibraryRevision: 0,
   permissions: {},
 };
 
@@ -35,10 +32,6 @@ export const deviceSlice = createSlice({
     },
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.isForeground = payload;
-      if (payload) state.photoLibraryRevision += 1;
-    },
-    photoSelectionChanged(state) {
-      state.photoLibraryRevision += 1;
     },
     permissionRead(
       state,
@@ -50,9 +43,9 @@ export const deviceSlice = createSlice({
     },
   },
   selectors: {
+    selectIsForeground: state => state.isForeground,
     selectNow: state => state.now,
     selectPermissions: state => state.permissions,
-    selectPhotoLibraryRevision: state => state.photoLibraryRevision,
   },
 });
 
@@ -61,7 +54,6 @@ export const {
   connectivityChanged,
   foregroundChanged,
   permissionRead,
-  photoSelectionChanged,
 } = deviceSlice.actions;
-export const { selectNow, selectPermissions, selectPhotoLibraryRevision } =
+export const { selectIsForeground, selectNow, selectPermissions } =
   deviceSlice.selectors;

@@ -7,11 +7,8 @@ import {
 } from '../../services/Permissions';
 import type { Services } from '../../services/Services';
 import type { AppThunk, AsyncThunk } from '../types';
-import {
-  clockRead,
-  permissionRead,
-  photoSelectionChanged,
-} from './deviceSlice';
+import { invalidateTags } from './deviceQueries';
+import { clockRead, permissionRead } from './deviceSlice';
 
 export const getServices =
   (): AppThunk<Services> => (_dispatch, _getState, services) =>
@@ -63,5 +60,10 @@ export const extendPhotoSelection =
   async (dispatch, _getState, { permissions }) => {
     await permissions.selectMorePhotos();
     await dispatch(readPermission('photos'));
-    dispatch(photoSelectionChanged());
+    dispatch(invalidateTags(['Photos']));
   };
+
+export const openSystemSettings =
+  (): AsyncThunk =>
+  (_dispatch, _getState, { permissions }) =>
+    permissions.openSettings();

@@ -1,5 +1,6 @@
 import { deriveReviewedAt } from '../../domain/review';
 import type { Screenshot } from '../../domain/screenshot';
+import { invalidateTags } from '../device/deviceQueries';
 import { selectScreenshot } from '../library/librarySelectors';
 import { updateScreenshot } from '../library/saveScreenshots';
 import type { AsyncThunk } from '../types';
@@ -75,7 +76,7 @@ export const changeItem =
 
       const synced = await dispatch(
         kind.syncDevice({ screenshot, before, after, saveIntent }),
-      );
+      ).finally(() => dispatch(invalidateTags(['Calendar'])));
       dispatch(
         updateScreenshot(screenshotId, current => {
           const next = {

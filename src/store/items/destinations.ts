@@ -1,43 +1,59 @@
 import type { Destination } from '../../domain/calendarEntry';
 import { OperationError, rethrowAs } from '../../domain/OperationError';
 import { requirePermission } from '../device/deviceThunks';
-import type { AsyncThunk } from '../types';
+import {
+  type DestinationKind,
+  readDestinations,
+} from '../device/readDestinations';
+import { saveSettings } from '../settings/saveSettings';
+import type { AsyncThunk, RootState } from '../types';
 
-export type DestinationKind = 'calendar' | 'reminders';
-
-export const DEFAULT_DESTINATION_SETTINGS = {
+const DEFAULT_ID_SETTINGS = {
   calendar: 'calendarId',
   reminders: 'reminderListId',
 } as const;
 
-/** Returns the writable calendars or reminder lists, after requesting access if need be. */
-export const listDestinations =
-  (kind: DestinationKind): AsyncThunk<Destination[]> =>
-  async (dispatch, _getState, { calendar, reminders }) => {
-    await dispatch(requirePermission(kind));
-    return (
-      kind === 'calendar' ? calendar.getCalendars() : reminders.getLists()
-    ).catch(rethrowAs(kind));
-  };
-
 /** Returns the first that still exists of `preferredId`, the user's default and the system's. */
-export const resolveDestination =
+export function selectDestination(
+  state: RootState,
+  kind: DestinationKind,
+  destinations: readonly Destination[],
+  preferredId: string | null,
+): Destination | undefined {
+  const findDestination = (destinationId: string | null) =>
+    destinations.find(({ id }) => id === destinationId);
+  return (
+    findDestination(preferredId) ??
+    findDestination(state.settings[DEFAULT_ID_SETTINGS[kind]]) ??
+    destinations[0]
+  );
+}
+
+/** Requests access, and returns the writable calendars or lists with the one to write to. */
+export const resolveDestinations =
   (
     kind: DestinationKind,
     preferredId: string | null = null,
-  ): AsyncThunk<Destination> =>
-  async (dispatch, getState) => {
-    const destinations = await dispatch(listDestinations(kind));
-    const findDestination = (destinationId: string | null) =>
-      destinations.find(({ id }) => id === destinationId);
-    const defaultId = getState().settings[DEFAULT_DESTINATION_SETTINGS[kind]];
-    const destination =
-      findDestination(preferredId) ??
-      findDestination(defaultId) ??
-      destinations[0];
-    if (!destination)
+  ): AsyncThunk<{ destinations: Destination[]; target: Destination }> =>
+  async (dispatch, getState, services) => {
+    await dispatch(requirePermission(kind));
+    const destinations = await readDestinations(services, kind).catch(
+      rethrowAs(kind),
+    );
+    const target = selectDestination(
+      getState(),
+      kind,
+      destinations,
+      preferredId,
+    );
+    if (!target)
       throw new OperationError(
         kind === 'calendar' ? 'no-calendar' : 'no-reminder-list',
       );
-    return destination;
+    return { destinations, target };
   };
+
+export const setDefaultDestination = (
+  kind: DestinationKind,
+  destinationId: string,
+) => saveSettings({ [DEFAULT_ID_SETTINGS[kind]]: destinationId });

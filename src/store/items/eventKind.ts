@@ -12,7 +12,7 @@ import { selectScreenshots } from '../library/librarySlice';
 import { updateScreenshots } from '../library/saveScreenshots';
 import type { AppThunk, AsyncThunk } from '../types';
 import type { DeviceChange, ItemKind } from './changeItem';
-import { resolveDestination } from './destinations';
+import { resolveDestinations } from './destinations';
 
 const NO_ENTRY = {
   calendarEventId: null,
@@ -99,9 +99,10 @@ const writeOwnEntry =
         return { ...event, calendarEventId: entryId };
     }
 
-    const { id: calendarId } = await dispatch(
-      resolveDestination('calendar', event.calendarId),
+    const { target } = await dispatch(
+      resolveDestinations('calendar', event.calendarId),
     );
+    const calendarId = target.id;
     saveIntent({ calendarEventId: null, calendarId, lastWrittenStart });
     return {
       ...event,

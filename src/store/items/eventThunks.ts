@@ -5,18 +5,14 @@ import {
   findConflict,
 } from '../../domain/conflicts';
 import { getEventRange } from '../../domain/eventTiming';
+import type { EventFields } from '../../domain/itemForms';
 import { rethrowAs } from '../../domain/OperationError';
 import type { ExtractedEvent } from '../../domain/screenshot';
 import type { AsyncThunk } from '../types';
 import { changeItem } from './changeItem';
-import { resolveDestination } from './destinations';
+import { resolveDestinations } from './destinations';
 import { eventKind } from './eventKind';
 import type { Undo } from './undo';
-
-export type EventFields = Pick<
-  ExtractedEvent,
-  'title' | 'start' | 'end' | 'allDay' | 'location' | 'calendarId'
->;
 
 /** Changes the state of an event, unless it is already in that state. */
 const decideEvent = (
@@ -66,26 +62,15 @@ export const checkConflict =
         .catch(rethrowAs('calendar')),
     );
 
-export type AddEventResult =
-  | { kind: 'added'; calendar: Destination; undo: Undo | null }
-  | { kind: 'conflict'; conflict: Conflict };
-
-/** Adds `event` to its calendar, unless an entry there may be the same and `ignoreConflict` is false. */
+/** Adds `event` to its calendar. The caller has dealt with any conflict. */
 export const addEvent =
   (
     event: ExtractedEvent,
-    { ignoreConflict = false } = {},
-  ): AsyncThunk<AddEventResult> =>
+  ): AsyncThunk<{ calendar: Destination; undo: Undo | null }> =>
   async dispatch => {
-    const calendar = await dispatch(
-      resolveDestination('calendar', event.calendarId),
+    const { target: calendar } = await dispatch(
+      resolveDestinations('calendar', event.calendarId),
     );
-    const conflict = ignoreConflict
-      ? null
-      : await dispatch(checkConflict(event));
-    if (conflict && conflict.kind !== 'overlap')
-      return { kind: 'conflict', conflict };
-
     const undo = await dispatch(
       decideEvent(event, {
         state: 'added',
@@ -93,5 +78,5 @@ export const addEvent =
         dateAmbiguities: [],
       }),
     );
-    return { kind: 'added', calendar, undo };
+    return { calendar, undo };
   };

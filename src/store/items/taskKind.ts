@@ -5,7 +5,7 @@ import { selectPermissions } from '../device/deviceSlice';
 import { requirePermission } from '../device/deviceThunks';
 import type { AsyncThunk } from '../types';
 import type { DeviceChange, ItemKind } from './changeItem';
-import { resolveDestination } from './destinations';
+import { resolveDestinations } from './destinations';
 
 const detachTask = (task: ExtractedTask): ExtractedTask => ({
   ...task,
@@ -39,7 +39,7 @@ const writeReminder =
         return { ...after, reminderId };
     }
 
-    const list = await dispatch(resolveDestination('reminders'));
+    const { target: list } = await dispatch(resolveDestinations('reminders'));
     saveIntent({ ...intent, reminderId: null });
     return {
       ...after,

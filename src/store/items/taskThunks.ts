@@ -1,12 +1,11 @@
 import { toInstant, toTimestamp } from '../../domain/dates';
+import type { TaskFields } from '../../domain/itemForms';
 import { getAlarmForDue } from '../../domain/reminderPresets';
 import type { ExtractedTask } from '../../domain/screenshot';
 import type { AsyncThunk } from '../types';
 import { changeItem } from './changeItem';
 import { taskKind } from './taskKind';
 import type { Undo } from './undo';
-
-export type TaskFields = Pick<ExtractedTask, 'text' | 'due'>;
 
 const setTaskState = (task: ExtractedTask, state: ExtractedTask['state']) =>
   changeItem(taskKind, task, stored =>

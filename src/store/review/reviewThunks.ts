@@ -1,5 +1,5 @@
 import { toInstant } from '../../domain/dates';
-import { getUndecidedItems } from '../../domain/review';
+import { getUndecidedItems, type Items } from '../../domain/review';
 import type {
   ExtractedEvent,
   ExtractedTask,
@@ -8,7 +8,6 @@ import type {
 import type { Undo } from '../items/undo';
 import { updateScreenshots } from '../library/saveScreenshots';
 import type { AppThunk } from '../types';
-import { selectReviewFeed } from './reviewSelectors';
 
 /** Takes `screenshots` out of Review, except any that still has a pending future event. */
 export const markReviewed =
@@ -23,11 +22,8 @@ export const markReviewed =
           : { reviewedAt: toInstant(now) },
       ),
     );
-    return reopenReview(ids);
+    return updateScreenshots(ids, () => ({ reviewedAt: null }));
   };
-
-export const reopenReview = (screenshotIds: readonly string[]) =>
-  updateScreenshots(screenshotIds, () => ({ reviewedAt: null }));
 
 function moveItems<Item extends ExtractedEvent | ExtractedTask>(
   items: Item[],
@@ -40,23 +36,24 @@ function moveItems<Item extends ExtractedEvent | ExtractedTask>(
   );
 }
 
-/** Dismisses every past event and closes every stale task, in one batch without device writes. */
-export const dismissPastItems = (): AppThunk<Undo> => (dispatch, getState) => {
-  const { past } = selectReviewFeed(getState());
-  const items = [...past.events, ...past.tasks];
-  const itemIds = new Set(items.map(({ id }) => id));
-  const screenshotIds = [
-    ...new Set(items.map(({ screenshotId }) => screenshotId)),
-  ];
+/** Dismisses past events and closes stale tasks, in one batch without device writes. */
+export const dismissPastItems =
+  (past: Items): AppThunk<Undo> =>
+  dispatch => {
+    const items = [...past.events, ...past.tasks];
+    const itemIds = new Set(items.map(({ id }) => id));
+    const screenshotIds = [
+      ...new Set(items.map(({ screenshotId }) => screenshotId)),
+    ];
 
-  dispatch(
-    updateScreenshots(screenshotIds, ({ events, tasks }) => ({
-      events: moveItems(events, itemIds, 'pending', 'dismissed'),
-      tasks: moveItems(tasks, itemIds, 'open', 'done'),
-    })),
-  );
-  return updateScreenshots(screenshotIds, ({ events, tasks }) => ({
-    events: moveItems(events, itemIds, 'dismissed', 'pending'),
-    tasks: moveItems(tasks, itemIds, 'done', 'open'),
-  }));
-};
+    dispatch(
+      updateScreenshots(screenshotIds, ({ events, tasks }) => ({
+        events: moveItems(events, itemIds, 'pending', 'dismissed'),
+        tasks: moveItems(tasks, itemIds, 'open', 'done'),
+      })),
+    );
+    return updateScreenshots(screenshotIds, ({ events, tasks }) => ({
+      events: moveItems(events, itemIds, 'dismissed', 'pending'),
+      tasks: moveItems(tasks, itemIds, 'done', 'open'),
+    }));
+  };

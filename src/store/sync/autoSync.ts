@@ -27,7 +27,7 @@ const SCAN_OVERLAP_MS = DAY_MS;
 
 export const QUOTA_NOTICE = {
   title: 'Auto-sync is paused',
-  body: 'You have used your free extractions. Upgrade to Pro to keep reading new screenshots.',
+  body: 'You have used all your free extractions.',
 };
 
 /** Returns the assets that auto-sync skipped for lack of quota and that still have no record. */

@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import type { ToneName } from '../../theme/tones';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+import { styles } from './Chip.styles';
+
+export interface ChipProps {
+  label: string;
+  tone?: ToneName;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  /** For a chip that is itself a control. */
+  isLarge?: boolean;
+}
+
+export function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  trailingIcon,
+  isLarge,
+}: ChipProps) {
+  const { background, foreground } = useTheme().tones[tone];
+  return (
+    <View
+      style={[
+        styles.chip,
+        isLarge && styles.large,
+        { backgroundColor: background },
+      ]}
+    >
+      {icon && <Icon glyph={icon} size={13} tone={tone} />}
+      <Text variant="chip" style={{ color: foreground }}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon glyph={trailingIcon} size={14} tone={tone} />}
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import { GAP, RADII } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/useTheme';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    padding: GAP,
+    borderRadius: RADII.inset,
+    backgroundColor: colors.inset,
+  },
+  mainAction: { flexGrow: 1 },
+  otherActions: { marginLeft: 'auto' },
+}));

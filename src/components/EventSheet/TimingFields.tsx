@@ -1,0 +1,71 @@
+import { toWallTime } from '../../domain/dates';
+import { type EventTiming, getEventRange } from '../../domain/eventTiming';
+import { moveStart, toggleAllDay } from '../../domain/itemForms';
+import type { ExtractedEvent } from '../../domain/screenshot';
+import { formatDateValue } from '../../format/formatDates';
+import { formatAmbiguities } from '../../format/formatEvents';
+import { useNow } from '../../hooks/useAppSelector';
+import { pickDateTime } from '../DateTimeSheet/DateTimeSheet';
+import { SelectField } from '../Field/Field';
+import { Row } from '../Layout/Layout';
+import { SwitchRow } from '../SwitchRow/SwitchRow';
+
+interface TimingFieldsProps {
+  timing: EventTiming;
+  /** The event as it was before editing. */
+  event: ExtractedEvent;
+  endError?: string;
+  onChange: (timing: EventTiming) => void;
+}
+
+export function TimingFields({
+  timing,
+  event,
+  endError,
+  onChange,
+}: TimingFieldsProps) {
+  const now = useNow();
+  const end =
+    timing.end ??
+    (timing.allDay ? timing.start : toWallTime(getEventRange(timing).end));
+
+  const pickStart = async () => {
+    const start = await pickDateTime({
+      title: 'Starts',
+      initialValue: timing.start,
+    });
+    if (start) onChange(moveStart(timing, start));
+  };
+  const pickEnd = async () => {
+    const pickedEnd = await pickDateTime({ title: 'Ends', initialValue: end });
+    if (pickedEnd) onChange({ ...timing, end: pickedEnd });
+  };
+
+  return (
+    <>
+      <SwitchRow
+        label="All-day"
+        isOn={timing.allDay}
+        onChange={() => onChange(toggleAllDay(timing, event))}
+      />
+      <Row wrap gap={8} align="flex-start">
+        <SelectField
+          label="Starts"
+          value={formatDateValue(timing.start, now)}
+          warning={
+            timing.start === event.start
+              ? formatAmbiguities(event.dateAmbiguities)
+              : undefined
+          }
+          onPress={pickStart}
+        />
+        <SelectField
+          label="Ends"
+          value={formatDateValue(end, now)}
+          error={endError}
+          onPress={pickEnd}
+        />
+      </Row>
+    </>
+  );
+}

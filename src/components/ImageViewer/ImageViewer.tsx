@@ -1,0 +1,106 @@
+import { Image } from 'expo-image';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  fitContainer,
+  ResumableZoom,
+  type ResumableZoomRefType,
+} from 'react-native-zoom-toolkit';
+import type { Screenshot } from '../../domain/screenshot';
+import { useServices } from '../../hooks/useServices';
+import { IconButton } from '../IconButton/IconButton';
+import { Column, Row } from '../Layout/Layout';
+import { useDismissHandler } from '../Overlay/OverlayHost';
+import { showOverlay } from '../Overlay/overlayStack';
+import { Text } from '../Text/Text';
+import { TOOLBAR_HEIGHT, useStyles } from './ImageViewer.styles';
+
+const ZOOM_STEP = 2;
+/** The largest zoom, as a multiple of the window width. */
+const MAX_ZOOM = 4;
+
+function ImageViewer({
+  screenshot,
+  onClose,
+}: {
+  screenshot: Screenshot;
+  onClose: () => void;
+}) {
+  const styles = useStyles();
+  const { imageStore, photoLibrary } = useServices();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+  const [isOriginalUnavailable, setIsOriginalUnavailable] = useState(
+    screenshot.removedFromPhotos,
+  );
+  useDismissHandler(onClose);
+
+  const storedPath =
+    screenshot.archivedImage ??
+    (isOriginalUnavailable ? screenshot.thumbnail : null);
+  const uri = storedPath
+    ? imageStore.resolveUri(storedPath)
+    : photoLibrary.resolveUri(screenshot.assetId);
+  const size = fitContainer(screenshot.width / screenshot.height || 1, {
+    width: window.width,
+    height: window.height - insets.top - insets.bottom - TOOLBAR_HEIGHT,
+  });
+  const zoomBy = (factor: number) =>
+    zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
+
+  return (
+    <View
+      style={[
+        styles.viewer,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <Row gutters gap={8} style={styles.toolbar}>
+        <IconButton icon={X} label="Close" onPress={onClose} />
+        <Column fill>
+          <Text role="heading" variant="cardTitle" numberOfLines={1}>
+            {screenshot.title}
+          </Text>
+        </Column>
+        <IconButton
+          icon={ZoomOut}
+          label="Zoom out"
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label="Zoom in"
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
+      </Row>
+      <View style={styles.canvas}>
+        <ResumableZoom
+          ref={zoomRef}
+          extendGestures
+          maxScale={(MAX_ZOOM * window.width) / size.width}
+        >
+          <Image
+            source={{ uri }}
+            accessibilityLabel="Full screenshot"
+            cachePolicy="memory"
+            allowDownscaling={false}
+            onError={() => setIsOriginalUnavailable(true)}
+            draggable={false}
+            style={size}
+          />
+        </ResumableZoom>
+      </View>
+    </View>
+  );
+}
+
+export function showImage(screenshot: Screenshot): void {
+  void showOverlay(close => (
+    <ImageViewer screenshot={screenshot} onClose={() => close()} />
+  ));
+}

@@ -1,0 +1,66 @@
+import { type FlexAlignType, View, type ViewProps } from 'react-native';
+import { GAP } from '../../theme/metrics';
+import { useStyles } from './Layout.styles';
+
+interface ColumnProps extends ViewProps {
+  gap?: number;
+  align?: FlexAlignType;
+  /** Takes the remaining space of its parent. */
+  fill?: boolean;
+  /** With `fill` in a wrapping row: the width below which it wraps instead of shrinking. */
+  basis?: number;
+  /** Adds the screen's horizontal gutters. */
+  gutters?: boolean;
+}
+
+export function Column({
+  gap = 0,
+  align,
+  fill,
+  basis = 0,
+  gutters,
+  style,
+  ...props
+}: ColumnProps) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        { gap, alignItems: align },
+        fill && [styles.fill, { flexBasis: basis }],
+        gutters && styles.gutters,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+interface RowProps extends ColumnProps {
+  wrap?: boolean;
+  /** Pushes the first and last children to the two ends. */
+  spread?: boolean;
+}
+
+export function Row({
+  gap = GAP,
+  align = 'center',
+  wrap,
+  spread,
+  style,
+  ...props
+}: RowProps) {
+  const styles = useStyles();
+  return (
+    <Column
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      {...props}
+    />
+  );
+}
+
+export function Divider() {
+  return <View style={useStyles().divider} />;
+}

@@ -1,0 +1,53 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { countItems, type Items } from '../../domain/review';
+import { formatCount } from '../../format/formatCount';
+import { useDecide } from '../../hooks/useDecide';
+import { createDecision } from '../../interactions/decisions';
+import { dismissPastItems } from '../../store/review/reviewThunks';
+import { Button } from '../Button/Button';
+import { Icon } from '../Icon/Icon';
+import { Row } from '../Layout/Layout';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+
+interface PastHeaderProps {
+  items: Items;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+/** Heads the collapsed section of ended events and stale tasks. */
+export function PastHeader({ items, isExpanded, onToggle }: PastHeaderProps) {
+  const decide = useDecide();
+  const itemCount = countItems(items);
+  return (
+    <Row gutters wrap spread gap={4}>
+      <Touchable
+        aria-label={`Past ${itemCount}`}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+      >
+        <Row gap={6}>
+          <Icon glyph={isExpanded ? ChevronDown : ChevronRight} />
+          <Text variant="section">Past</Text>
+          <Text variant="section" color="secondaryText">
+            {itemCount.toLocaleString()}
+          </Text>
+        </Row>
+      </Touchable>
+      <Button
+        label="Dismiss all"
+        variant="link"
+        onPress={() =>
+          decide(
+            createDecision(
+              `Dismissed ${formatCount(itemCount, 'past item')}`,
+              dismissPastItems(items),
+            ),
+          )
+        }
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { ActivityIndicator, View } from 'react-native';
+import { formatCount } from '../../format/formatCount';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useRunThunk } from '../../hooks/useRunThunk';
+import { cancelQueue } from '../../store/queue/cancelQueue';
+import {
+  selectQueuedCount,
+  selectQueueStatus,
+  selectSettledCount,
+} from '../../store/queue/queueSelectors';
+import { useTheme } from '../../theme/useTheme';
+import { Button, type ButtonProps } from '../Button/Button';
+import { Row } from '../Layout/Layout';
+import { Notice } from '../Notice/Notice';
+import { Text } from '../Text/Text';
+import { useStyles } from './QueueBanner.styles';
+
+const WAITING_NOTICES = {
+  unreachable: {
+    title: 'Waiting for connection',
+    icon: WifiOff,
+    condition: 'once you are connected',
+  },
+  busy: {
+    title: 'The reading service is busy',
+    icon: Hourglass,
+    condition: 'as soon as it has room',
+  },
+  storage: {
+    title: "Can't save to this phone",
+    icon: TriangleAlert,
+    condition: 'once you free up some storage',
+  },
+  'over-quota': {
+    title: 'No free extractions left',
+    icon: Sparkles,
+    condition: 'once you upgrade',
+  },
+};
+
+/** Shows the progress of the queue, or what it is waiting for. */
+export function QueueBanner() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const runThunk = useRunThunk();
+  const status = useAppSelector(selectQueueStatus);
+  const queuedCount = useAppSelector(selectQueuedCount);
+  const settledCount = useAppSelector(selectSettledCount);
+  if (status === 'idle') return null;
+
+  const cancelAction: ButtonProps = {
+    label: 'Cancel',
+    onPress: () => runThunk(cancelQueue()),
+  };
+  if (status !== 'running') {
+    const { title, icon, condition } = WAITING_NOTICES[status];
+    const upgradeAction: ButtonProps = {
+      label: 'Upgrade',
+      variant: 'primary',
+      onPress: () => navigation.navigate('Paywall'),
+    };
+    return (
+      <Notice
+        title={title}
+        icon={icon}
+        message={`${formatCount(queuedCount, 'screenshot')} will be read ${condition}.`}
+        actions={
+          status === 'over-quota'
+            ? [cancelAction, upgradeAction]
+            : [cancelAction]
+        }
+      />
+    );
+  }
+
+  const totalCount = settledCount + queuedCount;
+  return (
+    <Row wrap gap={8} style={styles.banner}>
+      <ActivityIndicator aria-hidden color={colors.primary} />
+      <Text variant="label" color="primary">
+        {queuedCount.toLocaleString()} processing
+      </Text>
+      <View
+        role="progressbar"
+        aria-label="Screenshots read"
+        aria-valuemin={0}
+        aria-valuemax={totalCount}
+        aria-valuenow={settledCount}
+        style={styles.track}
+      >
+        <View
+          style={[
+            styles.progress,
+            { width: `${(100 * settledCount) / totalCount}%` },
+          ]}
+        />
+      </View>
+      <Button variant="subtle" {...cancelAction} />
+    </Row>
+  );
+}

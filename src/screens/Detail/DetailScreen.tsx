@@ -1,0 +1,61 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect } from 'react';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { StackHeader } from '../../components/Header/StackHeader';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { Screen } from '../../components/Screen/Screen';
+import { useAppSelector, useScreenshot } from '../../hooks/useAppSelector';
+import { useRunThunk } from '../../hooks/useRunThunk';
+import type { StackScreenProps } from '../../navigation/routes';
+import { verifyOriginal } from '../../store/cleanup/removeFromPhotos';
+import { selectIsForeground } from '../../store/device/deviceSlice';
+import { ItemSections } from './components/ItemSections';
+import { JobNotice } from './components/JobNotice';
+import { KeyPoints } from './components/KeyPoints';
+import { Overview } from './components/Overview';
+import { useRecordMenu } from './useRecordMenu';
+
+export function DetailScreen({ route }: StackScreenProps<'Detail'>) {
+  const { screenshotId } = route.params;
+  const runThunk = useRunThunk();
+  const openMenu = useRecordMenu();
+  const screenshot = useScreenshot(screenshotId);
+  const isForeground = useAppSelector(selectIsForeground);
+
+  useEffect(() => {
+    if (isForeground) void runThunk(verifyOriginal(screenshotId));
+  }, [isForeground, runThunk, screenshotId]);
+
+  if (!screenshot) {
+    return (
+      <Screen header={<StackHeader />}>
+        <EmptyState
+          icon={ImageOff}
+          tone="neutral"
+          title="Record deleted"
+          message="This screenshot is no longer in your library."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isScrollable
+      header={
+        <StackHeader>
+          <IconButton
+            icon={Ellipsis}
+            label="More actions"
+            onPress={() => openMenu(screenshot)}
+          />
+        </StackHeader>
+      }
+    >
+      <Overview screenshot={screenshot} />
+      <JobNotice screenshot={screenshot} />
+      <KeyPoints keyPoints={screenshot.keyPoints} />
+      <ItemSections screenshot={screenshot} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card/Card';
+import { EventCard } from '../../../components/EventCard/EventCard';
+import { Column } from '../../../components/Layout/Layout';
+import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
+import { TaskRow } from '../../../components/TaskRow/TaskRow';
+import { Text } from '../../../components/Text/Text';
+import type { Screenshot } from '../../../domain/screenshot';
+import { useDecide } from '../../../hooks/useDecide';
+import { composeEvent } from '../../../interactions/eventInteractions';
+import { composeTask } from '../../../interactions/taskInteractions';
+import { GAP } from '../../../theme/metrics';
+import { useStyles } from '../DetailScreen.styles';
+
+export function ItemSections({
+  screenshot: { id, events, tasks },
+}: {
+  screenshot: Screenshot;
+}) {
+  const styles = useStyles();
+  const decide = useDecide();
+  return (
+    <>
+      <Column gap={2}>
+        <SectionHeader
+          title="Events"
+          action={{
+            label: 'New event',
+            icon: Plus,
+            onPress: () => decide(composeEvent(id)),
+          }}
+        />
+        <Column gap={GAP}>
+          {events.length === 0 && (
+            <Text color="secondaryText">No events from this screenshot.</Text>
+          )}
+          {events.map(event => (
+            <View key={event.id} style={styles.eventFrame}>
+              <EventCard event={event} alwaysConfirms />
+            </View>
+          ))}
+        </Column>
+      </Column>
+      <Column gap={2}>
+        <SectionHeader
+          title="Tasks"
+          action={{
+            label: 'New task',
+            icon: Plus,
+            onPress: () => decide(composeTask(id)),
+          }}
+        />
+        <Column gap={GAP}>
+          {tasks.length === 0 && (
+            <Text color="secondaryText">No tasks from this screenshot.</Text>
+          )}
+          {tasks.map(task => (
+            <Card key={task.id}>
+              <TaskRow task={task} isExpanded />
+            </Card>
+          ))}
+        </Column>
+      </Column>
+    </>
+  );
+}

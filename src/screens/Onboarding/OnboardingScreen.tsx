@@ -1,0 +1,136 @@
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { BrandMark } from '../../components/BrandMark/BrandMark';
+import { Button } from '../../components/Button/Button';
+import { Row } from '../../components/Layout/Layout';
+import { PhotoAccessNotice } from '../../components/PhotoAccessNotice/PhotoAccessNotice';
+import { Screen } from '../../components/Screen/Screen';
+import { Text } from '../../components/Text/Text';
+import { useRunThunk } from '../../hooks/useRunThunk';
+import { useServices } from '../../hooks/useServices';
+import type { StackScreenProps } from '../../navigation/routes';
+import { requestPermission } from '../../store/device/deviceThunks';
+import { saveSettings } from '../../store/settings/saveSettings';
+import {
+  ExtractionIllustration,
+  PrivacyIllustration,
+  ReviewIllustration,
+} from './components/Illustrations';
+import { useStyles } from './OnboardingScreen.styles';
+
+const getPanels = (modelProviderName: string) => [
+  {
+    title: 'Turn screenshots into plans',
+    text: 'Snapsprig reads each screenshot and finds the dates, places and to-dos. You choose what goes in your calendar.',
+    illustration: <ExtractionIllustration />,
+  },
+  {
+    title: 'Clear a week in one sitting',
+    text: 'Approve events, set reminders and skim the rest in one feed. Later, find any screenshot by what it said.',
+    illustration: <ReviewIllustration />,
+  },
+  {
+    title: 'Your library stays on your phone',
+    text: `Screenshots you pick are sent through Snapsprig's relay to ${modelProviderName} to be read by AI. The relay keeps nothing. There is no account and no tracking.`,
+    illustration: <PrivacyIllustration />,
+  },
+];
+
+export function OnboardingScreen({
+  navigation,
+}: StackScreenProps<'Onboarding'>) {
+  const styles = useStyles();
+  const runThunk = useRunThunk();
+  const { width } = useWindowDimensions();
+  const panels = getPanels(useServices().legalInfo.modelProviderName);
+  const pagerRef = useRef<ScrollView>(null);
+  const [panelIndex, setPanelIndex] = useState(0);
+  const [isAccessRestricted, setIsAccessRestricted] = useState(false);
+  const lastIndex = panels.length - 1;
+
+  const showPanel = (index: number) => {
+    setPanelIndex(index);
+    pagerRef.current?.scrollTo({ x: index * width, animated: false });
+  };
+  const finishOnboarding = async () => {
+    await runThunk(saveSettings({ onboarded: true }));
+    navigation.replace('Tabs');
+  };
+  const requestAccess = async () => {
+    if ((await runThunk(requestPermission('photos'))) === 'granted')
+      await finishOnboarding();
+    else setIsAccessRestricted(true);
+  };
+  const getMainAction = () => {
+    if (panelIndex < lastIndex)
+      return { label: 'Next', onPress: () => showPanel(panelIndex + 1) };
+    return isAccessRestricted
+      ? { label: 'Continue', onPress: finishOnboarding }
+      : { label: 'Allow Photos', onPress: requestAccess };
+  };
+
+  const header = (
+    <Row gutters wrap spread gap={0} style={styles.header}>
+      <Row gap={8}>
+        <BrandMark size={40} />
+        <Text variant="section">Snapsprig</Text>
+      </Row>
+      {panelIndex < lastIndex && (
+        <Button
+          label="Skip"
+          variant="subtle"
+          onPress={() => showPanel(lastIndex)}
+        />
+      )}
+    </Row>
+  );
+  const footer = (
+    <>
+      <Row aria-hidden gap={6} style={styles.dots}>
+        {panels.map(({ title }, index) => (
+          <View
+            key={title}
+            style={[styles.dot, index === panelIndex && styles.currentDot]}
+          />
+        ))}
+      </Row>
+      <Button isLarge {...getMainAction()} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollView
+        ref={pagerRef}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setPanelIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+      >
+        {panels.map(({ title, text, illustration }, index) => (
+          <ScrollView
+            key={title}
+            aria-hidden={index !== panelIndex}
+            tabIndex={index === panelIndex ? 0 : -1}
+            style={{ width }}
+            contentContainerStyle={styles.panel}
+          >
+            {index === lastIndex && isAccessRestricted && <PhotoAccessNotice />}
+            <View aria-hidden style={styles.illustration}>
+              {illustration}
+            </View>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text variant="lead" color="secondaryText">
+              {text}
+            </Text>
+          </ScrollView>
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}

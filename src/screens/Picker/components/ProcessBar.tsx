@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../../components/Button/Button';
+import { Row } from '../../../components/Layout/Layout';
+import { Text } from '../../../components/Text/Text';
+import type { PhotoAsset } from '../../../domain/photoAsset';
+import { formatCount } from '../../../format/formatCount';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useProcessAssets } from '../../../hooks/useProcessAssets';
+import { returnToLibrary } from '../../../navigation/routes';
+import { selectAvailableQuota } from '../../../store/queue/queueSelectors';
+
+interface ProcessBarProps {
+  assets: readonly PhotoAsset[];
+  onDeselect: (assets: readonly PhotoAsset[]) => void;
+}
+
+export function ProcessBar({ assets, onDeselect }: ProcessBarProps) {
+  const navigation = useNavigation();
+  const processAssets = useProcessAssets();
+  const availableQuota = useAppSelector(selectAvailableQuota);
+
+  const processSelection = async () => {
+    if ((await processAssets(assets)) === 'queued')
+      navigation.dispatch(returnToLibrary());
+  };
+
+  return (
+    <>
+      {assets.length > availableQuota && (
+        <Row wrap spread gap={0}>
+          <Text color="secondaryText">
+            You have {formatCount(availableQuota, 'free extraction')} left.
+          </Text>
+          {availableQuota > 0 && (
+            <Button
+              label={`Keep first ${availableQuota}`}
+              variant="link"
+              onPress={() => onDeselect(assets.slice(availableQuota))}
+            />
+          )}
+        </Row>
+      )}
+      <Button
+        label={
+          assets.length === 0
+            ? 'Select screenshots'
+            : `Process ${assets.length.toLocaleString()}`
+        }
+        isLarge
+        disabled={assets.length === 0}
+        onPress={processSelection}
+      />
+    </>
+  );
+}

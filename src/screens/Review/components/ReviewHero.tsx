@@ -1,0 +1,44 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { Button } from '../../../components/Button/Button';
+import { Hero } from '../../../components/Hero/Hero';
+import { Column } from '../../../components/Layout/Layout';
+import { Text } from '../../../components/Text/Text';
+import { formatItemCounts } from '../../../format/formatCount';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useDecide } from '../../../hooks/useDecide';
+import {
+  selectReviewCount,
+  selectReviewFeed,
+} from '../../../store/review/reviewSelectors';
+import { addAllEvents } from '../reviewInteractions';
+import { styles } from '../ReviewScreen.styles';
+import { ProgressRing } from './ProgressRing';
+
+export function ReviewHero() {
+  const decide = useDecide();
+  const { undecided, reviewedTodayCount } = useAppSelector(selectReviewFeed);
+  const reviewCount = useAppSelector(selectReviewCount);
+  return (
+    <Column style={styles.block}>
+      <Hero
+        title={`${reviewCount.toLocaleString()} to review`}
+        accessory={
+          <ProgressRing
+            doneCount={reviewedTodayCount}
+            totalCount={reviewedTodayCount + reviewCount}
+          />
+        }
+      >
+        {undecided.events.length > 0 ? (
+          <Button
+            label={`Add all events (${undecided.events.length})`}
+            icon={CalendarCheck}
+            onPress={() => decide(addAllEvents(undecided.events))}
+          />
+        ) : (
+          <Text color="onTint">{formatItemCounts(undecided)}</Text>
+        )}
+      </Hero>
+    </Column>
+  );
+}
