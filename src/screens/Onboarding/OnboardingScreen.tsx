@@ -61,13 +61,9 @@ export function OnboardingScreen({
       await finishOnboarding();
     else setIsAccessRestricted(true);
   };
-  const getMainAction = () => {
-    if (panelIndex < lastIndex)
-      return { label: 'Next', onPress: () => showPanel(panelIndex + 1) };
-    return isAccessRestricted
-      ? { label: 'Continue', onPress: finishOnboarding }
-      : { label: 'Allow Photos', onPress: requestAccess };
-  };
+  const lastAction = isAccessRestricted
+    ? { label: 'Continue', onPress: finishOnboarding }
+    : { label: 'Allow Photos', onPress: requestAccess };
 
   const header = (
     <Row gutters wrap spread gap={0} style={styles.header}>
@@ -94,7 +90,15 @@ export function OnboardingScreen({
           />
         ))}
       </Row>
-      <Button isLarge {...getMainAction()} />
+      {panelIndex < lastIndex ? (
+        <Button
+          isLarge
+          label="Next"
+          onPress={() => showPanel(panelIndex + 1)}
+        />
+      ) : (
+        <Button isLarge {...lastAction} />
+      )}
     </>
   );
 
