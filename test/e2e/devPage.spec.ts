@@ -1,9 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { INITIAL_ENTITLEMENT } from '../../src/domain/entitlement';
+import { CONTEXT_OPTIONS, WIDE_VIEWPORT } from './support/browserOptions';
 import { createSeed } from './support/createSeed';
 import { expect, test } from './support/fixtures';
 
 const SAMPLE_COUNT = 16;
+
+test.use({ viewport: WIDE_VIEWPORT });
 
 test('shows the app in a phone frame beside an accessible panel', async ({
   page,
@@ -62,20 +65,27 @@ test('keeps the writes made just before a reload', async ({ page, phone }) => {
   const reloaded = page.waitForEvent('load');
   await page.evaluate(() => {
     void window.devicePromise.then(device => {
-      addEventListener('beforeunload', async () => {
-        device.storedValues.set('first', 'value');
-        // Starts the first transaction, so that the next changes are still waiting at unload.
-        await Promise.resolve();
-        device.storedValues.set('second', 'value');
+      const request = indexedDB.open('snapsprig-values');
+      request.onsuccess = () => {
+        // A transaction that never ends keeps the writes below from reaching IndexedDB.
+        const store = request.result
+          .transaction('shards', 'readwrite')
+          .objectStore('shards');
+        const extendTransaction = () => {
+          store.count().onsuccess = extendTransaction;
+        };
+        extendTransaction();
+
+        device.storedValues.set('added', 'value');
         device.storedValues.delete('obsolete');
-      });
-      device.relaunch({ clipboardText: 'copied' });
+        device.relaunch({ clipboardText: 'copied' });
+      };
     });
   });
   await reloaded;
 
   const storedValues = await phone.getStoredValues();
-  expect(storedValues).toMatchObject({ first: 'value', second: 'value' });
+  expect(storedValues).toMatchObject({ added: 'value' });
   expect(storedValues).not.toHaveProperty('obsolete');
   expect(await phone.getField('clipboardText')).toBe('copied');
 });
@@ -139,7 +149,7 @@ test('the background task reads a new screenshot through the relay', async ({
 });
 
 test.describe('in a narrow window', () => {
-  test.use({ viewport: { width: 390, height: 844 } });
+  test.use({ viewport: CONTEXT_OPTIONS.viewport });
 
   test('prompts in the top document, and Open Settings leads to the permissions', async ({
     page,
@@ -160,6 +170,12 @@ test.describe('in a narrow window', () => {
     await expect(permissions).toBeFocused();
     await expect(permissions).toBeInViewport();
     await expect(permissions.getByLabel('Photos access')).toHaveValue('denied');
+
+    await phone.setPermissions({ photos: 'granted' });
+    await expect(phone.panel).toBeHidden();
+    await expect(
+      app.getByRole('button', { name: 'Open Settings' }),
+    ).toBeHidden();
   });
 
   test('scales the text of the app', async ({ phone, app }) => {

@@ -13,6 +13,7 @@ import { SAMPLE_WEEK_TIME } from '../../../dev/fakes/samples';
 export class PhoneDriver {
   /** The app's document: the iframe's in a wide window, and the page's in a narrow one. */
   readonly app: Locator;
+  /** Visible with `WIDE_VIEWPORT`. In a narrow window, "Open Settings" shows it over the app. */
   readonly panel: Locator;
   /** The open OS prompt. */
   readonly prompt: Locator;
@@ -93,6 +94,10 @@ export class PhoneDriver {
     await this.changeOutsideApp({
       permissions: { ...(await this.getField('permissions')), ...changes },
     });
+    const backButton = this.page.getByRole('button', {
+      name: 'Back to the app',
+    });
+    if (await backButton.isVisible()) await backButton.click();
   }
 
   /** Presses the button with `label` in the open OS prompt, or in the next one. */

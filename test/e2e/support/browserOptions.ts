@@ -9,11 +9,36 @@ const BROWSER_COMMANDS = [
   'chrome',
 ];
 
-/** The viewport fits the whole 390 × 844 phone beside the panel. */
+const DISABLED_FEATURES = [
+  // Chromium otherwise renders these hidden pages for each context, at 1 s of CPU time per test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Playwright's defaults, which a second --disable-features replaces.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
+/** Shows the whole phone frame beside the device panel. */
+export const WIDE_VIEWPORT = { width: 1280, height: 900 };
+
+/** The viewport shows only the app, which loads in half the time of the wide page. */
 export const CONTEXT_OPTIONS = {
   locale: 'en-US',
   timezoneId: 'America/New_York',
-  viewport: { width: 1280, height: 900 },
+  viewport: { width: 390, height: 844 },
 } satisfies BrowserContextOptions;
 
 export function getLaunchOptions(): LaunchOptions {
@@ -34,6 +59,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-component-update',
       '--disable-sync',
       '--no-first-run',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
     ],
   };
 }
