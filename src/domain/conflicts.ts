@@ -1,6 +1,6 @@
 import { foldText } from '@snapsprig/contract';
 import type { CalendarEntry } from './calendarEntry';
-import { toTimestamp } from './dates';
+import { toEndTimestamp, toTimestamp } from './dates';
 import { getEventRange } from './eventTiming';
 import type { ExtractedEvent } from './screenshot';
 
@@ -38,7 +38,8 @@ export function findConflict(
 ): Conflict | null {
   const range = getEventRange(event);
   const overlapping = entries.filter(entry => {
-    const { start, end } = getEventRange(entry);
+    const start = toTimestamp(entry.start);
+    const end = toEndTimestamp(entry.end);
     const overlaps =
       start === range.start || (start < range.end && end > range.start);
     return overlaps && !isWrittenFor(entry, event.id);

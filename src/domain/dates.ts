@@ -51,6 +51,14 @@ export function toOffsetTime(timestamp: number): string {
   return dayjs(timestamp).format('YYYY-MM-DDTHH:mm:ssZ');
 }
 
+/** Returns the wall time, with the offset if it would otherwise parse to another instant. */
+export function toExactTime(timestamp: number): string {
+  const wallTime = toWallTime(timestamp);
+  return timestamp - toTimestamp(wallTime) < MINUTE_MS
+    ? wallTime
+    : toOffsetTime(timestamp);
+}
+
 /** Returns local `hour` on the day that lies `dayOffset` calendar days after `timestamp`. */
 export function getTimeOnDay(
   timestamp: number,

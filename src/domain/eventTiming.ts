@@ -15,19 +15,29 @@ export type EventTiming = Pick<ExtractedEvent, 'start' | 'end' | 'allDay'>;
 
 export const DEFAULT_DURATION_MS = HOUR_MS;
 
-/** 22:00–02:00 crosses midnight, whereas 14:00–13:00 is a misreading. */
-const MAX_OVERNIGHT_DURATION_MS = 12 * HOUR_MS;
+const NOON_HOUR = 12;
+const HALF_DAY_MS = 12 * HOUR_MS;
 
 const getDatePart = (dateValue: string) => dateValue.slice(0, 10);
+const getHourPart = (dateValue: string) => Number(dateValue.slice(11, 13));
 
-export function getEventRange({ start, end, allDay }: EventTiming): TimeRange {
-  const startTimestamp = toTimestamp(start);
+export function endsAfterStart({
+  start,
+  end,
+}: Pick<EventTiming, 'start' | 'end'>): boolean {
+  return end === null || toEndTimestamp(end) > toTimestamp(start);
+}
+
+/** A change of the device zone can put an end before its start, if only one has an offset. */
+export function getEventRange(timing: EventTiming): TimeRange {
+  const start = toTimestamp(timing.start);
+  const end = endsAfterStart(timing) ? timing.end : null;
   return {
-    start: startTimestamp,
+    start,
     end:
-      end === null && !allDay
-        ? startTimestamp + DEFAULT_DURATION_MS
-        : toEndTimestamp(end ?? start),
+      end === null && !timing.allDay
+        ? start + DEFAULT_DURATION_MS
+        : toEndTimestamp(end ?? timing.start),
   };
 }
 
@@ -42,7 +52,11 @@ function normalizeEndTime(start: string, end: string): string | null {
       : null;
   }
   const startOffset = start.replace(/^.{11}[\d:.]+/, '');
-  const zonedEnd = getStatedOffset(end) === null ? end + startOffset : end;
+  // A time with an offset is a valid date value only with its seconds.
+  const zonedEnd =
+    startOffset && getStatedOffset(end) === null
+      ? end.replace(/T\d\d:\d\d$/, '$&:00') + startOffset
+      : end;
   if (toTimestamp(zonedEnd) > toTimestamp(start)) return zonedEnd;
 
   const nextDate = toLocalDate(
@@ -50,9 +64,11 @@ function normalizeEndTime(start: string, end: string): string | null {
   );
   const overnightEnd = zonedEnd.replace(getDatePart(end), nextDate);
   const duration = toTimestamp(overnightEnd) - toTimestamp(start);
-  return duration > 0 && duration <= MAX_OVERNIGHT_DURATION_MS
-    ? overnightEnd
-    : null;
+  // 22:00–02:00 and 18:00–08:00 cross midnight, whereas 14:00–13:00 is a misreading.
+  const crossesMidnight =
+    duration <= HALF_DAY_MS ||
+    (getHourPart(start) >= NOON_HOUR && getHourPart(end) < NOON_HOUR);
+  return duration > 0 && crossesMidnight ? overnightEnd : null;
 }
 
 /** Makes a detected timing consistent: all-day values are dates, and an end follows its start. */

@@ -3,13 +3,14 @@ import { z } from 'zod';
 import {
   countDaysBetween,
   getTimeOnDay,
+  toExactTime,
   toLocalDate,
   toTimestamp,
   toWallTime,
 } from './dates';
 import {
+  endsAfterStart,
   type EventTiming,
-  getEventRange,
   normalizeTiming,
 } from './eventTiming';
 import { MORNING_HOUR } from './reminderPresets';
@@ -27,13 +28,7 @@ export const eventFieldsSchema = z
       .transform(location => location || null),
     calendarId: z.string().nullable(),
   })
-  .refine(
-    timing => {
-      const { start, end } = getEventRange(timing);
-      return end > start;
-    },
-    { path: ['end'], error: 'Must be after the start.' },
-  );
+  .refine(endsAfterStart, { path: ['end'], error: 'Must be after the start.' });
 export type EventFields = z.output<typeof eventFieldsSchema>;
 
 export const taskFieldsSchema = z.object({
@@ -57,7 +52,7 @@ export function moveStart(timing: EventTiming, start: string): EventTiming {
           dayOffset: countDaysBetween(previousStart, previousEnd),
         }),
       )
-    : toWallTime(toTimestamp(start) + previousEnd - previousStart);
+    : toExactTime(toTimestamp(start) + previousEnd - previousStart);
   return { ...timing, start, end };
 }
 
