@@ -2,12 +2,25 @@ import type { Extraction } from '@snapsprig/contract';
 import { toInstant } from './dates';
 import { createDetectedEvent, createDetectedTask } from './items';
 import {
-  excludeKnownItems,
+  mergeItems,
   scoreEventOrigins,
   scoreTaskOrigins,
 } from './matchOrigins';
 import { countItems, getUndecidedItems } from './review';
-import { getOrigins, getSettledStatus, type Screenshot } from './screenshot';
+import {
+  type ExtractedEvent,
+  type ExtractedTask,
+  getSettledStatus,
+  type Screenshot,
+} from './screenshot';
+
+const isEventKept = (event: ExtractedEvent) =>
+  event.state !== 'pending' ||
+  event.editedByUser ||
+  event.lastWrittenStart !== null;
+
+const isTaskKept = (task: ExtractedTask) =>
+  task.state !== 'open' || task.editedByUser;
 
 /**
  * Returns `screenshot` with the result `extraction`. Items that the user decided, edited or added
@@ -31,36 +44,33 @@ export function applyExtraction(
     error: null,
   };
 
-  const keptEvents = screenshot.events.filter(
-    event =>
-      event.state !== 'pending' ||
-      event.editedByUser ||
-      event.lastWrittenStart !== null,
+  const events = mergeItems(
+    screenshot.events,
+    extraction.events.map(event => createDetectedEvent(result, event)),
+    { isKept: isEventKept, scoreOrigins: scoreEventOrigins },
   );
-  const keptTasks = screenshot.tasks.filter(
-    task => task.state !== 'open' || task.editedByUser,
+  const tasks = mergeItems(
+    screenshot.tasks,
+    extraction.tasks.map(task => createDetectedTask(result, task, now)),
+    {
+      isKept: isTaskKept,
+      scoreOrigins: scoreTaskOrigins,
+      deletedOrigins: screenshot.deletedTaskOrigins,
+    },
   );
-  const newItems = {
-    events: excludeKnownItems(
-      extraction.events.map(event => createDetectedEvent(result, event)),
-      getOrigins(keptEvents),
-      scoreEventOrigins,
-    ),
-    tasks: excludeKnownItems(
-      extraction.tasks.map(task => createDetectedTask(result, task, now)),
-      [...getOrigins(keptTasks), ...screenshot.deletedTaskOrigins],
-      scoreTaskOrigins,
-    ),
-  };
 
+  const newItems = {
+    events: events.filter(event => !isEventKept(event)),
+    tasks: tasks.filter(task => !isTaskKept(task)),
+  };
   const needsReview =
     screenshot.processedAt === null ||
     countItems(getUndecidedItems(newItems, now)) > 0;
   return {
     ...result,
     status: getSettledStatus(result),
-    events: [...keptEvents, ...newItems.events],
-    tasks: [...keptTasks, ...newItems.tasks],
+    events,
+    tasks,
     reviewedAt: needsReview ? null : screenshot.reviewedAt,
   };
 }

@@ -1,62 +1,91 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { foldText } from '@snapsprig/contract';
 import { toTimestamp } from './dates';
-import type { ItemOrigin } from './screenshot';
+import { getOrigins, type ItemOrigin } from './screenshot';
 
 const MIN_TEXT_SIMILARITY = 0.6;
+const SAME_DUE_BONUS = 0.01;
+
+const splitWords = weakMapMemoize(
+  ({ text }: ItemOrigin) =>
+    new Set(foldText(text).match(/[^\s.,:;!?()"-]+/g) ?? [text]),
+);
 
 /** Returns the Dice coefficient of the two sets of words, from 0 to 1. */
 function getTextSimilarity(first: ItemOrigin, second: ItemOrigin): number {
-  const splitWords = ({ text }: ItemOrigin) =>
-    new Set(
-      foldText(text)
-        .split(/[\s.,:;!?()"-]+/)
-        .filter(Boolean),
-    );
   const firstWords = splitWords(first);
   const secondWords = splitWords(second);
   const sharedCount = [...firstWords].filter(word =>
     secondWords.has(word),
   ).length;
-  return (2 * sharedCount) / Math.max(1, firstWords.size + secondWords.size);
+  return (2 * sharedCount) / (firstWords.size + secondWords.size);
+}
+
+function hasSameDate(first: ItemOrigin, second: ItemOrigin): boolean {
+  return first.date === null || second.date === null
+    ? first.date === second.date
+    : toTimestamp(first.date) === toTimestamp(second.date);
 }
 
 /** Scores two origins as the same item. Zero means different items. */
 export type OriginScorer = (first: ItemOrigin, second: ItemOrigin) => number;
 
+/** The text identifies a task, and the due date breaks a tie. */
 export const scoreTaskOrigins: OriginScorer = (first, second) => {
   const similarity = getTextSimilarity(first, second);
-  return similarity >= MIN_TEXT_SIMILARITY ? similarity : 0;
+  if (similarity < MIN_TEXT_SIMILARITY) return 0;
+  return similarity + (hasSameDate(first, second) ? SAME_DUE_BONUS : 0);
 };
 
 /** A model words a title differently from one reply to the next, so the start identifies an event. */
-export const scoreEventOrigins: OriginScorer = (first, second) => {
-  const hasSameStart =
-    first.date !== null &&
-    second.date !== null &&
-    toTimestamp(first.date) === toTimestamp(second.date);
-  return hasSameStart ? 1 + getTextSimilarity(first, second) : 0;
-};
+export const scoreEventOrigins: OriginScorer = (first, second) =>
+  hasSameDate(first, second) ? 1 + getTextSimilarity(first, second) : 0;
 
-/** Removes from `candidates` the best match of each of `knownOrigins`, pairing them one to one. */
-export function excludeKnownItems<Item extends { origin: ItemOrigin | null }>(
-  candidates: readonly Item[],
-  knownOrigins: readonly ItemOrigin[],
-  scoreOrigins: OriginScorer,
+interface MergeRules<Item> {
+  isKept: (item: Item) => boolean;
+  scoreOrigins: OriginScorer;
+  deletedOrigins?: readonly ItemOrigin[];
+}
+
+/**
+ * Returns the kept items of `previous`, then those of `detected` that match no kept or deleted one.
+ * Items are paired one to one, best match first. An item that replaces another takes over its id,
+ * which an open sheet or an Undo can still refer to.
+ */
+export function mergeItems<
+  Item extends { id: string; origin: ItemOrigin | null },
+>(
+  previous: readonly Item[],
+  detected: readonly Item[],
+  { isKept, scoreOrigins, deletedOrigins = [] }: MergeRules<Item>,
 ): Item[] {
-  const pairs = candidates
+  const unmatchedOrigins = new Set([
+    ...getOrigins(previous),
+    ...deletedOrigins,
+  ]);
+  const pairs = detected
     .flatMap(item =>
-      knownOrigins.map(known => ({
+      [...unmatchedOrigins].map(origin => ({
         item,
-        known,
-        score: item.origin ? scoreOrigins(item.origin, known) : 0,
+        origin,
+        score: item.origin ? scoreOrigins(item.origin, origin) : 0,
       })),
     )
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score);
 
-  const matched = new Set<Item | ItemOrigin>();
-  for (const { item, known } of pairs) {
-    if (!matched.has(item) && !matched.has(known)) matched.add(item).add(known);
+  const matches = new Map<Item, ItemOrigin>();
+  for (const { item, origin } of pairs) {
+    if (!matches.has(item) && unmatchedOrigins.delete(origin))
+      matches.set(item, origin);
   }
-  return candidates.filter(item => !matched.has(item));
+
+  const offered = detected.flatMap(item => {
+    if (!matches.has(item)) return item;
+    const replaced = previous.find(
+      ({ origin }) => origin === matches.get(item),
+    );
+    return replaced && !isKept(replaced) ? { ...item, id: replaced.id } : [];
+  });
+  return [...previous.filter(isKept), ...offered];
 }

@@ -14,15 +14,19 @@ import { resolveDestinations } from './destinations';
 import { eventKind } from './eventKind';
 import type { Undo } from './undo';
 
-/** Changes the state of an event, unless it is already in that state. */
+/**
+ * Changes the state of an event, unless it is already in that state. The decision also restores an
+ * event that a re-process dropped while the user was making it.
+ */
 const decideEvent = (
   event: ExtractedEvent,
   decision: Pick<ExtractedEvent, 'state'> & Partial<ExtractedEvent>,
 ) =>
   changeItem(eventKind, event, stored => {
-    if (!stored || stored.state === decision.state) return stored;
+    const current = stored ?? event;
+    if (current.state === decision.state) return stored;
     return {
-      ...(stored.isLinked ? eventKind.detachItem(stored) : stored),
+      ...(current.isLinked ? eventKind.detachItem(current) : current),
       ...decision,
     };
   });

@@ -67,9 +67,12 @@ export const taskKind: ItemKind<ExtractedTask> = {
   getItems: ({ tasks }) => tasks,
   setItems(screenshot, tasks) {
     const presentOrigins = new Set(getOrigins(tasks));
+    const deletedTasks = screenshot.tasks.filter(
+      ({ id }) => !tasks.some(task => task.id === id),
+    );
     const knownOrigins = [
       ...screenshot.deletedTaskOrigins,
-      ...getOrigins(screenshot.tasks),
+      ...getOrigins(deletedTasks),
     ];
     return {
       ...screenshot,
@@ -87,8 +90,9 @@ export const taskKind: ItemKind<ExtractedTask> = {
         rethrowAs('reminders'),
       );
 
+    // Every intent sets `editedByUser`, whereas `remindAt` stays null for a reminder without a time.
     const hasUnconfirmedWrite =
-      before.remindAt !== null &&
+      before.editedByUser &&
       selectPermissions(getState()).reminders === 'granted';
     const hasReminder = before.reminderId !== null || hasUnconfirmedWrite;
     if (!hasReminder || after?.state === before.state) return after;

@@ -1,16 +1,19 @@
 import { toInstant, toTimestamp } from '../../domain/dates';
 import type { TaskFields } from '../../domain/itemForms';
 import { getAlarmForDue } from '../../domain/reminderPresets';
-import type { ExtractedTask } from '../../domain/screenshot';
+import { type ExtractedTask, getOrigins } from '../../domain/screenshot';
+import { selectScreenshot } from '../library/librarySelectors';
+import { updateScreenshot } from '../library/saveScreenshots';
 import type { AsyncThunk } from '../types';
 import { changeItem } from './changeItem';
 import { taskKind } from './taskKind';
 import type { Undo } from './undo';
 
 const setTaskState = (task: ExtractedTask, state: ExtractedTask['state']) =>
-  changeItem(taskKind, task, stored =>
-    stored && stored.state !== state ? { ...stored, state } : stored,
-  );
+  changeItem(taskKind, task, stored => {
+    const current = stored ?? task;
+    return current.state === state ? stored : { ...current, state };
+  });
 
 export const completeTask = (task: ExtractedTask) => setTaskState(task, 'done');
 
@@ -38,19 +41,19 @@ export const setReminder = (
 ) =>
   changeItem(taskKind, task, stored => {
     const remindAt = alarmAt === null ? null : toInstant(alarmAt);
+    const current = stored ?? task;
     if (
-      !stored ||
-      (stored.state === 'reminded' &&
-        stored.remindAt === remindAt &&
-        stored.text === text)
+      current.state === 'reminded' &&
+      current.remindAt === remindAt &&
+      current.text === text
     )
       return stored;
     return {
-      ...stored,
+      ...current,
       text,
       remindAt,
       state: 'reminded' as const,
-      editedByUser: stored.editedByUser || stored.text !== text,
+      editedByUser: current.editedByUser || current.text !== text,
     };
   });
 
@@ -67,5 +70,20 @@ export const saveTask = (task: ExtractedTask, fields: TaskFields) =>
     isStale: false,
   }));
 
-export const deleteTask = (task: ExtractedTask) =>
-  changeItem(taskKind, task, () => null);
+/** Deletes `task` for good, also if a re-process dropped it while the user was deciding. */
+export const deleteTask =
+  (task: ExtractedTask): AsyncThunk<Undo | null> =>
+  async (dispatch, getState) => {
+    const screenshot = selectScreenshot(getState(), task.screenshotId);
+    if (screenshot?.tasks.some(({ id }) => id === task.id))
+      return dispatch(changeItem(taskKind, task, () => null));
+
+    dispatch(
+      updateScreenshot(task.screenshotId, ({ deletedTaskOrigins }) => ({
+        deletedTaskOrigins: [
+          ...new Set([...deletedTaskOrigins, ...getOrigins([task])]),
+        ],
+      })),
+    );
+    return null;
+  };
