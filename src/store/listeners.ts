@@ -1,5 +1,5 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { selectIsPastExpiry } from './entitlement/entitlementSelectors';
+import { selectIsRenewalUnknown } from './entitlement/entitlementSelectors';
 import { refreshEntitlement } from './entitlement/entitlementThunks';
 import { runUnattended } from './notices/runUnattended';
 import { updatePreparations } from './queue/preparations';
@@ -30,6 +30,6 @@ export function createListeners() {
 
   runOnChange(selectNextJobId, startNextJob());
   runOnChange(selectIdsToPrepare, updatePreparations());
-  runOnChange(selectIsPastExpiry, refreshEntitlement());
+  runOnChange(selectIsRenewalUnknown, refreshEntitlement());
   return middleware;
 }

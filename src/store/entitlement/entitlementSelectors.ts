@@ -14,10 +14,12 @@ export const selectFreeUsed = (state: RootState) =>
 export const selectRemainingQuota = (state: RootState) =>
   selectIsPro(state) ? Infinity : FREE_EXTRACTION_LIMIT - selectFreeUsed(state);
 
-/** Pro lasts past `expiresAt` until the store has said whether the subscription renewed. */
-export function selectIsPastExpiry(state: RootState): boolean {
+/** True from `expiresAt` until the store has been asked. If it is unreachable, Pro stays in force. */
+export function selectIsRenewalUnknown(state: RootState): boolean {
   const { isPro, expiresAt } = selectEntitlement(state);
+  if (!isPro || expiresAt === null) return false;
+  const expiry = toTimestamp(expiresAt);
   return (
-    isPro && expiresAt !== null && toTimestamp(expiresAt) <= selectNow(state)
+    state.entitlement.storeQueriedAt < expiry && expiry <= selectNow(state)
   );
 }

@@ -5,6 +5,7 @@ import {
 } from '../../domain/entitlement';
 import { rethrowAs } from '../../domain/OperationError';
 import type { PurchaseResult } from '../../services/Billing';
+import { selectNow } from '../device/deviceSlice';
 import { runUnattended } from '../notices/runUnattended';
 import type { AsyncThunk } from '../types';
 import {
@@ -15,6 +16,7 @@ import {
   entitlementChanged,
   keychainRead,
   keychainReadFailed,
+  storeQueried,
 } from './entitlementSlice';
 
 const readKeychain =
@@ -56,13 +58,14 @@ const applySubscription =
 /** Loads the entitlement and verifies it. An unreachable store leaves the last one in force. */
 export const refreshEntitlement =
   (): AsyncThunk =>
-  async (dispatch, _getState, { billing, locks }) => {
+  async (dispatch, getState, { billing, locks }) => {
     await dispatch(readKeychain());
     await locks.billing.runExclusive(async () => {
       const subscription = await billing.currentEntitlement().catch(() => null);
       await dispatch(
         subscription ? applySubscription(subscription) : writeKeychain(),
       );
+      dispatch(storeQueried(selectNow(getState())));
     });
   };
 

@@ -2,30 +2,40 @@ import { countItems } from '../../domain/review';
 import {
   getSettledStatus,
   hasResult,
+  isInQueue,
   type Screenshot,
 } from '../../domain/screenshot';
 import { deleteScreenshots } from '../library/deleteScreenshots';
-import { updateScreenshot } from '../library/saveScreenshots';
+import { selectScreenshot } from '../library/librarySelectors';
+import { updateScreenshots } from '../library/saveScreenshots';
 import type { AsyncThunk } from '../types';
 import { stopJobs } from './processQueue';
 import { selectQueuedScreenshots } from './queueSelectors';
 
 const hasContent = (screenshot: Screenshot) =>
-  hasResult(screenshot) || countItems(screenshot) > 0;
+  hasResult(screenshot) ||
+  screenshot.categoryEditedByUser ||
+  countItems(screenshot) > 0;
 
-/** Empties the queue. A record keeps its earlier result and items, and is deleted if it has none. */
+/** Empties the queue. A record keeps its earlier result and edits, and is deleted if it has none. */
 export const cancelQueue = (): AsyncThunk => async (dispatch, getState) => {
   const queued = selectQueuedScreenshots(getState());
-  for (const { id } of queued.filter(hasContent)) {
+  const keptIds = queued.filter(hasContent).map(({ id }) => id);
+  const hasLeftQueue = (id: string) => {
+    const screenshot = selectScreenshot(getState(), id);
+    return !screenshot || !isInQueue(screenshot);
+  };
+  try {
     dispatch(
-      updateScreenshot(id, screenshot => ({
+      updateScreenshots(keptIds, screenshot => ({
         status: getSettledStatus(screenshot),
         error: hasResult(screenshot)
           ? null
           : 'You cancelled reading this screenshot.',
       })),
     );
-    dispatch(stopJobs([id]));
+  } finally {
+    dispatch(stopJobs(keptIds.filter(hasLeftQueue)));
   }
   await dispatch(
     deleteScreenshots(

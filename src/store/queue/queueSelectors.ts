@@ -4,6 +4,7 @@ import { createAppSelector } from '../createAppSelector';
 import {
   selectEntitlementStatus,
   selectIsPro,
+  selectIsRenewalUnknown,
   selectRemainingQuota,
 } from '../entitlement/entitlementSelectors';
 import { selectScreenshots } from '../library/librarySlice';
@@ -55,6 +56,7 @@ export function selectNextJobId(state: RootState): string | undefined {
     !isSuspended &&
     delays.every(({ screenshotId }) => screenshotId !== null) &&
     selectEntitlementStatus(state) === 'ready' &&
+    !selectIsRenewalUnknown(state) &&
     runningJobs.length < CONCURRENCY[selectTier(state)] &&
     runningJobs.filter(({ tier }) => tier === 'standard').length <
       selectRemainingQuota(state);
@@ -80,5 +82,6 @@ export function selectQueueStatus(state: RootState): QueueStatus {
   )
     return 'over-quota';
   if (!state.device.isOnline) return 'unreachable';
+  if (state.queue.delays.some(({ isMandatory }) => isMandatory)) return 'busy';
   return state.queue.pause?.reason ?? 'running';
 }
