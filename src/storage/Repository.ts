@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { entitlementSchema } from '../domain/entitlement';
 import { type Screenshot, screenshotSchema } from '../domain/screenshot';
 import {
@@ -11,6 +12,14 @@ import { VersionedStorage } from './VersionedStorage';
 const SCREENSHOT_PREFIX = 'screenshot/';
 const SETTINGS_KEY = 'settings';
 const FREE_USED_KEY = 'freeUsed';
+const PENDING_DELETION_KEY = 'pendingDeletion';
+
+/** A deletion that has taken effect, but whose values and files may still exist. */
+const pendingDeletionSchema = z.object({
+  screenshotIds: z.array(z.string()),
+  includesAllData: z.boolean(),
+});
+export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 
 export interface StoredData {
   screenshots: Screenshot[];
@@ -29,8 +38,10 @@ export class Repository {
   }
 
   loadAll(): StoredData {
+    const deletedIds = new Set(this.readPendingDeletion()?.screenshotIds);
     const screenshots = this.storage
       .getKeys(SCREENSHOT_PREFIX)
+      .filter(key => !deletedIds.has(key.slice(SCREENSHOT_PREFIX.length)))
       .flatMap(key => this.storage.read(key, screenshotSchema) ?? []);
     return {
       screenshots,
@@ -49,9 +60,33 @@ export class Repository {
     this.storage.write(SCREENSHOT_PREFIX + screenshot.id, screenshot);
   }
 
-  removeScreenshot({ id, freeUsedAfterCharge }: Screenshot): void {
-    this.retainCharge(freeUsedAfterCharge);
-    this.storage.remove(SCREENSHOT_PREFIX + id);
+  readPendingDeletion(): PendingDeletion | undefined {
+    return this.storage.read(PENDING_DELETION_KEY, pendingDeletionSchema);
+  }
+
+  /** Deletes records in one write. `loadAll` omits them from then on. */
+  beginDeletion({ screenshotIds, includesAllData }: PendingDeletion): void {
+    const earlierIds = this.readPendingDeletion()?.screenshotIds ?? [];
+    this.storage.write(PENDING_DELETION_KEY, {
+      screenshotIds: [...earlierIds, ...screenshotIds],
+      includesAllData,
+    });
+  }
+
+  /** Removes the values of deleted records whose files are gone. */
+  finishDeletion(screenshotIds: readonly string[]): void {
+    const deletion = this.readPendingDeletion();
+    const remainingIds = new Set(deletion?.screenshotIds);
+    for (const id of screenshotIds) {
+      this.storage.remove(SCREENSHOT_PREFIX + id);
+      remainingIds.delete(id);
+    }
+    if (remainingIds.size === 0) this.storage.remove(PENDING_DELETION_KEY);
+    else
+      this.storage.write(PENDING_DELETION_KEY, {
+        ...deletion,
+        screenshotIds: [...remainingIds],
+      });
   }
 
   writeSettings(settings: Settings): void {

@@ -30,14 +30,16 @@ export class VersionedStorage {
 
   /** Returns undefined for a missing or unreadable value, and never throws. */
   read<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
+    let text: string | undefined;
     try {
-      const text = this.store.getString(key);
+      text = this.store.getString(key);
       if (text === undefined) return undefined;
       const { version, data } = envelopeSchema.parse(JSON.parse(text));
       // A value from a later release stays under its key, where that release will find it again.
       if (version <= FORMAT_VERSION) return schema.parse(data);
     } catch {
-      this.quarantine(key);
+      // A failed read says nothing about the value, which the next launch may read.
+      if (text !== undefined) this.quarantine(key, text);
     }
     this.unreadableCount += 1;
     return undefined;
@@ -61,12 +63,9 @@ export class VersionedStorage {
   }
 
   /** Moves a corrupt value aside, so that no later write replaces it. */
-  private quarantine(key: string): void {
+  private quarantine(key: string, text: string): void {
     try {
-      this.store.setString(
-        QUARANTINE_PREFIX + key,
-        this.store.getString(key) ?? '',
-      );
+      this.store.setString(QUARANTINE_PREFIX + key, text);
       this.store.remove(key);
     } catch {
       // The value stays under `key`, and the next launch tries again.

@@ -1,7 +1,9 @@
+import { verifyLibrary } from './cleanup/verifyOriginals';
 import { invalidateTags } from './device/deviceQueries';
 import { connectivityChanged, foregroundChanged } from './device/deviceSlice';
 import { refreshClock, refreshPermissions } from './device/deviceThunks';
 import { refreshEntitlement } from './entitlement/entitlementThunks';
+import { resumeDeletion } from './library/deleteScreenshots';
 import { runUnattended } from './notices/runUnattended';
 import { storageLoaded } from './storageActions';
 import { scanForScreenshots } from './sync/autoSync';
@@ -16,6 +18,7 @@ export const refreshFromDevice = (): AsyncThunk => async dispatch => {
     dispatch(runUnattended(refreshEntitlement())),
   ]);
   await dispatch(runUnattended(scanForScreenshots()));
+  await dispatch(runUnattended(verifyLibrary()));
 };
 
 export const launchApp =
@@ -23,6 +26,7 @@ export const launchApp =
   (dispatch, _getState, { appLifecycle, connectivity, repository }) => {
     dispatch(storageLoaded(repository.loadAll()));
     dispatch(foregroundChanged(appLifecycle.isForeground()));
+    void dispatch(runUnattended(resumeDeletion()));
     void dispatch(refreshFromDevice());
 
     connectivity.subscribe(isOnline => dispatch(connectivityChanged(isOnline)));

@@ -16,7 +16,7 @@ export interface StoreContext extends Services {
   /** By screenshot id. */
   preparations: Map<string, CancellableWork<PreparationResult>>;
   locks: Record<
-    'items' | 'photos' | 'cleanup' | 'sync' | 'billing' | 'keychain',
+    'items' | 'images' | 'photos' | 'cleanup' | 'sync' | 'billing' | 'keychain',
     Mutex
   >;
 }
@@ -29,6 +29,7 @@ export function createStoreContext(services: Services): StoreContext {
     preparations: new Map(),
     locks: {
       items: new Mutex(),
+      images: new Mutex(),
       photos: new Mutex(),
       cleanup: new Mutex(),
       sync: new Mutex(),

@@ -1,4 +1,4 @@
-import type { Screenshot } from '../../domain/screenshot';
+import { isInQueue, type Screenshot } from '../../domain/screenshot';
 import { grantsAccess } from '../../services/Permissions';
 import { createAppSelector } from '../createAppSelector';
 import { selectScreenshots } from '../library/librarySlice';
@@ -8,8 +8,13 @@ import { saveSettings } from '../settings/saveSettings';
 import type { AppThunk, AsyncThunk, RootState } from '../types';
 import { removeFromPhotos } from './removeFromPhotos';
 
-const selectCleanupBatch = createAppSelector([selectScreenshots], screenshots =>
-  screenshots.filter(({ isCleanupPending }) => isCleanupPending),
+const selectCleanupPending = createAppSelector(
+  [selectScreenshots],
+  screenshots => screenshots.filter(({ isCleanupPending }) => isCleanupPending),
+);
+
+const selectCleanupBatch = createAppSelector([selectCleanupPending], pending =>
+  pending.filter(screenshot => !isInQueue(screenshot)),
 );
 
 /** Cleanup waits for the queue, so that one prompt covers the whole batch. */
@@ -33,7 +38,7 @@ const endCleanup = (screenshots: readonly Screenshot[]) =>
 export const setCleanupEnabled =
   (isEnabled: boolean): AppThunk =>
   (dispatch, getState) => {
-    dispatch(endCleanup(selectCleanupBatch(getState())));
+    dispatch(endCleanup(selectCleanupPending(getState())));
     dispatch(saveSettings({ cleanupAfterProcess: isEnabled }));
   };
 

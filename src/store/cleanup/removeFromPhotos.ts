@@ -1,10 +1,6 @@
 import { OperationError, rethrowAs } from '../../domain/OperationError';
-import {
-  hasResult,
-  setRemovedFromPhotos,
-  type Screenshot,
-} from '../../domain/screenshot';
-import { readPermission, requirePermission } from '../device/deviceThunks';
+import { setRemovedFromPhotos, type Screenshot } from '../../domain/screenshot';
+import { requirePermission } from '../device/deviceThunks';
 import { selectScreenshot } from '../library/librarySelectors';
 import {
   updateScreenshot,
@@ -12,33 +8,18 @@ import {
 } from '../library/saveScreenshots';
 import { IMAGE_LOAD_TIMEOUT_MS, storeImage } from '../library/storedImages';
 import type { AsyncThunk } from '../types';
+import { type OriginalStatus, verifyOriginals } from './verifyOriginals';
 
-/** `hidden` means that limited or revoked access makes it impossible to tell. */
-export type OriginalStatus = 'present' | 'removed' | 'hidden';
+export type { OriginalStatus };
 
 /** Looks for the original in Photos, and records a deletion or a recovery made elsewhere. */
 export const verifyOriginal =
   (screenshotId: string): AsyncThunk<OriginalStatus> =>
-  async (dispatch, getState, { photoLibrary }) => {
+  async (dispatch, getState) => {
     const screenshot = selectScreenshot(getState(), screenshotId);
-    if (!screenshot) return 'hidden';
-
-    const isPresent = await photoLibrary
-      .hasAsset(screenshot.assetId)
-      .catch(() => null);
-    const isRemoved =
-      isPresent === false &&
-      (await dispatch(readPermission('photos'))) === 'granted';
-    if (!isPresent && !isRemoved) return 'hidden';
-
-    if (hasResult(screenshot) && isRemoved !== screenshot.removedFromPhotos) {
-      dispatch(
-        updateScreenshot(screenshotId, current =>
-          setRemovedFromPhotos(current, isRemoved),
-        ),
-      );
-    }
-    return isRemoved ? 'removed' : 'present';
+    const statuses =
+      screenshot && (await dispatch(verifyOriginals([screenshot])));
+    return statuses?.[0] ?? 'hidden';
   };
 
 const archiveOriginal =
@@ -60,7 +41,7 @@ const discardArchive =
     if ((await dispatch(verifyOriginal(screenshotId))) !== 'present') return;
     const path = selectScreenshot(getState(), screenshotId)?.archivedImage;
     dispatch(updateScreenshot(screenshotId, () => ({ archivedImage: null })));
-    if (path) await imageStore.remove(path);
+    if (path) await imageStore.remove(path).catch(rethrowAs('storage'));
   };
 
 /**

@@ -1,45 +1,78 @@
 import { rethrowAs } from '../../domain/OperationError';
+import type { Screenshot } from '../../domain/screenshot';
+import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { selectFreeUsed } from '../entitlement/entitlementSelectors';
+import { writeKeychain } from '../entitlement/entitlementThunks';
 import { stopJobs } from '../queue/processQueue';
+import { saveSettings } from '../settings/saveSettings';
 import { storageCleared } from '../storageActions';
 import { ignoreAssets } from '../sync/ignoreAssets';
-import type { AsyncThunk } from '../types';
+import type { AppThunk, AsyncThunk } from '../types';
 import { selectScreenshot } from './librarySelectors';
-import { screenshotsRemoved } from './librarySlice';
-import { writeThenCommit } from './saveScreenshots';
+import { screenshotsRemoved, selectScreenshots } from './librarySlice';
 import { removeStoredImages } from './storedImages';
+
+const beginDeletion =
+  (screenshots: Screenshot[], { includesAllData = false } = {}): AppThunk =>
+  (dispatch, getState, { repository }) => {
+    const screenshotIds = screenshots.map(({ id }) => id);
+    repository.retainCharge(selectFreeUsed(getState()));
+    repository.beginDeletion({ screenshotIds, includesAllData });
+    dispatch(screenshotsRemoved(screenshots));
+    dispatch(stopJobs(screenshotIds));
+  };
+
+const finishDeletion =
+  (ids: readonly string[]): AsyncThunk =>
+  (dispatch, _getState, { locks, repository }) =>
+    locks.images.runExclusive(async () => {
+      await Promise.all(ids.map(id => dispatch(removeStoredImages(id)))).catch(
+        rethrowAs('storage'),
+      );
+      repository.finishDeletion(ids);
+    });
 
 /** Deletes records and their images. Photos, calendar entries and reminders are not touched. */
 export const deleteScreenshots =
   (ids: readonly string[]): AsyncThunk =>
-  async (dispatch, getState, { repository }) => {
+  async (dispatch, getState) => {
     const screenshots = ids.flatMap(
       id => selectScreenshot(getState(), id) ?? [],
     );
+    if (screenshots.length === 0) return;
     dispatch(ignoreAssets(screenshots));
-    writeThenCommit(
-      screenshots,
-      screenshot => repository.removeScreenshot(screenshot),
-      removed => {
-        dispatch(screenshotsRemoved(removed));
-        dispatch(stopJobs(removed.map(({ id }) => id)));
-      },
-    );
-    await Promise.all(
-      screenshots.map(({ id }) => dispatch(removeStoredImages(id))),
-    ).catch(rethrowAs('storage'));
+    dispatch(beginDeletion(screenshots));
+    await dispatch(finishDeletion(ids));
   };
 
 /** Deletes every record, image and setting. Keeps `freeUsed` and the subscription. */
 export const deleteAllData =
   (): AsyncThunk =>
-  async (dispatch, getState, { imageStore, jobs, repository }) => {
-    repository.clearAll();
-    dispatch(storageCleared());
-    dispatch(stopJobs([...jobs.keys()]));
-    try {
-      repository.retainCharge(selectFreeUsed(getState()));
-    } finally {
+  async (dispatch, getState, { imageStore, jobs, locks, repository }) => {
+    dispatch(saveSettings(DEFAULT_SETTINGS));
+    dispatch(
+      beginDeletion(selectScreenshots(getState()), { includesAllData: true }),
+    );
+    await locks.images.runExclusive(async () => {
+      // `clearAll` comes last, because it also erases the pending deletion and the retained charge.
       await imageStore.clear().catch(rethrowAs('storage'));
-    }
+      await dispatch(writeKeychain());
+      repository.clearAll();
+      dispatch(storageCleared());
+      dispatch(stopJobs([...jobs.keys()]));
+      repository.retainCharge(selectFreeUsed(getState()));
+    });
+  };
+
+/** Completes a deletion that a kill or a failure interrupted. Records created since then stay. */
+export const resumeDeletion =
+  (): AsyncThunk =>
+  async (dispatch, getState, { repository }) => {
+    const deletion = repository.readPendingDeletion();
+    if (!deletion) return;
+    await dispatch(
+      deletion.includesAllData && selectScreenshots(getState()).length === 0
+        ? deleteAllData()
+        : finishDeletion(deletion.screenshotIds),
+    );
   };

@@ -5,38 +5,27 @@ import type { AppThunk } from '../types';
 import { selectScreenshot } from './librarySelectors';
 import { screenshotsSaved } from './librarySlice';
 
-/** Runs `write` on each record, then `commit` on those written, also when a write throws. */
-export function writeThenCommit(
-  screenshots: readonly Screenshot[],
-  write: (screenshot: Screenshot) => void,
-  commit: (written: Screenshot[]) => void,
-): void {
-  const written: Screenshot[] = [];
-  try {
-    for (const screenshot of screenshots) {
-      write(screenshot);
-      written.push(screenshot);
-    }
-  } finally {
-    if (written.length > 0) commit(written);
-  }
-}
-
 /**
  * The only way in which records change. Storage is written first, so that the screen never shows
  * what a process kill would lose.
  */
 export const saveScreenshots =
   (screenshots: readonly Screenshot[]): AppThunk =>
-  (dispatch, _getState, { repository }) =>
-    writeThenCommit(
-      screenshots.map(screenshot => ({
-        ...screenshot,
-        searchText: buildSearchText(screenshot),
-      })),
-      screenshot => repository.writeScreenshot(screenshot),
-      written => dispatch(screenshotsSaved(written)),
-    );
+  (dispatch, _getState, { repository }) => {
+    const written: Screenshot[] = [];
+    try {
+      for (const screenshot of screenshots) {
+        const record = {
+          ...screenshot,
+          searchText: buildSearchText(screenshot),
+        };
+        repository.writeScreenshot(record);
+        written.push(record);
+      }
+    } finally {
+      if (written.length > 0) dispatch(screenshotsSaved(written));
+    }
+  };
 
 type ScreenshotUpdate = (screenshot: Screenshot) => Partial<Screenshot>;
 

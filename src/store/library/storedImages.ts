@@ -24,14 +24,17 @@ export const storeImage =
     field: StoredImageField,
     image: LoadedImage,
   ): AsyncThunk =>
-  async (dispatch, getState, { imageStore }) => {
+  async (dispatch, getState, { imageStore, locks }) => {
     const path = getImagePath(screenshotId, field);
     const jpeg = await image.encodeJpeg(STORED_IMAGES[field].planImage(image));
-    await imageStore.save(path, jpeg).finally(() => jpeg.release());
-
-    if (selectScreenshot(getState(), screenshotId))
-      dispatch(updateScreenshot(screenshotId, () => ({ [field]: path })));
-    else await imageStore.remove(path);
+    // A deletion removes files under the same lock, so no file is written after it.
+    await locks.images
+      .runExclusive(async () => {
+        if (!selectScreenshot(getState(), screenshotId)) return;
+        await imageStore.save(path, jpeg);
+        dispatch(updateScreenshot(screenshotId, () => ({ [field]: path })));
+      })
+      .finally(() => jpeg.release());
   };
 
 /** Removes by path and not by field, since a file can exist before its path is saved. */

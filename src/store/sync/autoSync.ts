@@ -1,14 +1,10 @@
 import { DAY_MS, toInstant, toTimestamp } from '../../domain/dates';
 import { rethrowAs } from '../../domain/OperationError';
-import {
-  type PhotoAsset,
-  removeDuplicateAssets,
-} from '../../domain/photoAsset';
 import { grantsAccess } from '../../services/Permissions';
-import type { PhotoLibrary } from '../../services/PhotoLibrary';
 import { createAppSelector } from '../createAppSelector';
 import { selectPermissions } from '../device/deviceSlice';
 import { requestPermission, requirePermission } from '../device/deviceThunks';
+import { listAssetsAfter } from '../device/listAssetsAfter';
 import {
   selectEntitlementStatus,
   selectIsPro,
@@ -58,24 +54,6 @@ export const setAutoSync =
     if (!selectIsPro(getState()))
       await dispatch(requestPermission('notifications'));
   };
-
-async function listAssetsAfter(
-  photoLibrary: PhotoLibrary,
-  capturedAfter: number,
-): Promise<PhotoAsset[]> {
-  const assets: PhotoAsset[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await photoLibrary.getScreenshots({
-      pageSize: 200,
-      cursor,
-      capturedAfter,
-    });
-    assets.push(...page.assets);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor !== undefined);
-  return removeDuplicateAssets(assets);
-}
 
 const showQuotaNoticeOnce =
   (): AsyncThunk =>

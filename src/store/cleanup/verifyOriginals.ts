@@ -1,0 +1,74 @@
+import { DAY_MS, toTimestamp } from '../../domain/dates';
+import {
+  hasResult,
+  type Screenshot,
+  setRemovedFromPhotos,
+} from '../../domain/screenshot';
+import { readPermission } from '../device/deviceThunks';
+import { listAssetsAfter } from '../device/listAssetsAfter';
+import { selectScreenshots } from '../library/librarySlice';
+import { updateScreenshots } from '../library/saveScreenshots';
+import type { AsyncThunk } from '../types';
+
+/** `hidden` means that limited or revoked access makes it impossible to tell. */
+export type OriginalStatus = 'present' | 'removed' | 'hidden';
+
+const readOriginalStatus =
+  (assetId: string): AsyncThunk<OriginalStatus> =>
+  async (dispatch, _getState, { photoLibrary }) => {
+    const isPresent = await photoLibrary.hasAsset(assetId).catch(() => null);
+    if (isPresent) return 'present';
+    return isPresent === false &&
+      (await dispatch(readPermission('photos'))) === 'granted'
+      ? 'removed'
+      : 'hidden';
+  };
+
+/** Returns the status of each original, and saves those that changed in one batch. */
+export const verifyOriginals =
+  (screenshots: readonly Screenshot[]): AsyncThunk<OriginalStatus[]> =>
+  async dispatch => {
+    const statuses = await Promise.all(
+      screenshots.map(({ assetId }) => dispatch(readOriginalStatus(assetId))),
+    );
+    for (const isRemoved of [true, false]) {
+      const changed = screenshots.filter(
+        (screenshot, index) =>
+          statuses[index] === (isRemoved ? 'removed' : 'present') &&
+          hasResult(screenshot) &&
+          screenshot.removedFromPhotos !== isRemoved,
+      );
+      dispatch(
+        updateScreenshots(
+          changed.map(({ id }) => id),
+          screenshot => setRemovedFromPhotos(screenshot, isRemoved),
+        ),
+      );
+    }
+    return statuses;
+  };
+
+/** Verifies the records that disagree with one listing of the screenshots album. */
+export const verifyLibrary =
+  (): AsyncThunk =>
+  async (dispatch, getState, { photoLibrary }) => {
+    const { isForeground, permissions } = getState().device;
+    const oldest = selectScreenshots(getState()).at(-1);
+    if (!oldest || !isForeground || permissions.photos !== 'granted') return;
+
+    // The user asked for nothing, so a failure is not reported. The next foreground tries again.
+    const assets = await listAssetsAfter(
+      photoLibrary,
+      toTimestamp(oldest.capturedAt) - DAY_MS,
+    ).catch(() => null);
+    if (!assets) return;
+    const listedIds = new Set(assets.map(({ assetId }) => assetId));
+    await dispatch(
+      verifyOriginals(
+        selectScreenshots(getState()).filter(
+          ({ assetId, removedFromPhotos }) =>
+            listedIds.has(assetId) === removedFromPhotos,
+        ),
+      ),
+    );
+  };
