@@ -1,5 +1,3 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   type EdgeInsets,
@@ -10,32 +8,22 @@ import {
 import { Provider } from 'react-redux';
 import { AppShell } from './navigation/AppShell';
 import type { AppStore } from './store/createAppStore';
-import { ThemeContext, THEMES } from './theme/useTheme';
+import { ThemeProvider } from './theme/ThemeProvider';
 
 interface AppProps {
   store: AppStore;
   /** Replaces the measured insets, for a host that draws its own system bars. */
   safeAreaInsets?: EdgeInsets;
+  /** Replaces the system's value, for a host that scales text itself. */
+  fontScale?: number;
 }
 
-export function App({ store, safeAreaInsets }: AppProps) {
-  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: theme.scheme === 'dark',
-    colors: { ...DefaultTheme.colors, background: theme.colors.background },
-  };
-
+export function App({ store, safeAreaInsets, fontScale }: AppProps) {
   const content = (
     <Provider store={store}>
-      <ThemeContext value={theme}>
-        <NavigationContainer
-          theme={navigationTheme}
-          documentTitle={{ enabled: false }}
-        >
-          <AppShell />
-        </NavigationContainer>
-      </ThemeContext>
+      <ThemeProvider fontScale={fontScale}>
+        <AppShell />
+      </ThemeProvider>
     </Provider>
   );
   return (

@@ -1,13 +1,24 @@
 import type { ReactNode } from 'react';
 import { App } from '../../src/App';
-import { createAppStore } from '../../src/store/createAppStore';
+import { type AppStore, createAppStore } from '../../src/store/createAppStore';
 import { runBackgroundSync } from '../../src/store/sync/runBackgroundSync';
 import { createBrowserServices } from '../browser/createBrowserServices';
 import type { Device } from '../browser/Device';
-import { DeviceContext } from '../hooks/useDevice';
+import { DeviceContext, usePhoneField } from '../hooks/useDevice';
 import { PhoneScreen } from './PhoneScreen';
 import { showPrompt } from './promptQueue';
 import { SAFE_AREA_INSETS } from './SystemBars';
+
+function HostedApp({ store }: { store: AppStore }) {
+  const fontScale = usePhoneField('textScale');
+  return (
+    <App
+      store={store}
+      safeAreaInsets={SAFE_AREA_INSETS}
+      fontScale={fontScale}
+    />
+  );
+}
 
 /** Starts the app's store on `device`, and returns the phone's screen with the app on it. */
 export function launchApp(device: Device): ReactNode {
@@ -19,7 +30,7 @@ export function launchApp(device: Device): ReactNode {
   return (
     <DeviceContext value={device}>
       <PhoneScreen>
-        <App store={store} safeAreaInsets={SAFE_AREA_INSETS} />
+        <HostedApp store={store} />
       </PhoneScreen>
     </DeviceContext>
   );

@@ -58,7 +58,13 @@ export function uses24HourClock(): boolean {
 }
 
 export function formatTime(timestamp: number, offset?: number): string {
-  return formatDate(timestamp, uses24HourClock() ? 'time24' : 'time12', offset);
+  const time = formatDate(
+    timestamp,
+    uses24HourClock() ? 'time24' : 'time12',
+    offset,
+  );
+  // A no-break space keeps AM or PM on the line of its time.
+  return time.replace(/\s/g, '\u00a0');
 }
 
 export function isSameYear(timestamp: number, now: number): boolean {

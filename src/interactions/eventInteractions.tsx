@@ -18,6 +18,7 @@ import {
   resetEvent,
   saveEvent,
 } from '../store/items/eventThunks';
+import { combineUndos } from '../store/items/undo';
 import { createDecision, type Decision } from './decisions';
 
 function askAboutConflict({ kind, entry }: Conflict, now: number) {
@@ -66,8 +67,11 @@ const createSaveAction = (
 const createAddAction = (event: ExtractedEvent): EventSheetAction => ({
   label: 'Add event',
   decide: fields => async dispatch => {
-    await dispatch(saveEvent(event, fields));
-    return dispatch(addToCalendar({ ...event, ...fields }));
+    const undoSave = await dispatch(saveEvent(event, fields));
+    const outcome = await dispatch(addToCalendar({ ...event, ...fields }));
+    return (
+      outcome && { ...outcome, undo: combineUndos([undoSave, outcome.undo]) }
+    );
   },
 });
 

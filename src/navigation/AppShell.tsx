@@ -1,11 +1,10 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayHost } from '../components/Overlay/OverlayHost';
-import { ToastHost } from '../components/Toast/ToastHost';
+import { ScreenToastHost } from '../components/Toast/ScreenToastHost';
 import { useCleanup } from '../hooks/useCleanup';
 import { useClockTick } from '../hooks/useClockTick';
 import { useNoticeToasts } from '../hooks/useNoticeToasts';
-import { GAP, getBottomMargin, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { RootNavigator } from './RootNavigator';
 
@@ -19,20 +18,24 @@ function ForegroundWork() {
 
 /** The screens, and the layers above them. */
 export function AppShell() {
-  const { scheme } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { scheme, colors } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
   return (
-    <>
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <RootNavigator />
-      <ToastHost
-        position="bottom"
-        bottomOffset={getBottomMargin(insets.bottom) + TAB_BAR_HEIGHT + GAP}
-      />
+      <ScreenToastHost />
       <OverlayHost />
       <ForegroundWork />
-    </>
+    </NavigationContainer>
   );
 }

@@ -30,6 +30,7 @@ export function createTones(colors: Colors, isDark: boolean) {
   };
   return {
     brand: createTone(COLORS.light.primary, COLORS.light.onPrimary),
+    plain: createTone(colors.surface, colors.text),
     neutral: createTone(colors.inset, colors.secondaryText),
     positive: createTone(colors.tint, colors.onTint),
     warning: createTone(colors.warning, colors.onWarning),

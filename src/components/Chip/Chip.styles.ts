@@ -7,9 +7,10 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     maxWidth: '100%',
-    paddingHorizontal: 9,
-    paddingVertical: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: RADII.tile,
   },
-  large: { paddingHorizontal: 11, paddingVertical: 7, borderRadius: RADII.row },
+  large: { paddingHorizontal: 11, paddingVertical: 6, borderRadius: RADII.row },
 });

@@ -22,13 +22,15 @@ export function Chip({
   trailingIcon,
   isLarge,
 }: ChipProps) {
-  const { background, foreground } = useTheme().tones[tone];
+  const { colors, tones } = useTheme();
+  const { background, foreground } = tones[tone];
+  const borderColor = tone === 'plain' ? colors.border : background;
   return (
     <View
       style={[
         styles.chip,
         isLarge && styles.large,
-        { backgroundColor: background },
+        { backgroundColor: background, borderColor },
       ]}
     >
       {icon && <Icon glyph={icon} size={13} tone={tone} />}

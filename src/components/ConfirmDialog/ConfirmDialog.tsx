@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Button, type ButtonProps } from '../Button/Button';
 import { Column } from '../Layout/Layout';
 import { OverlayFrame } from '../Overlay/OverlayFrame';
+import { useOverlay } from '../Overlay/OverlayLayer';
 import { showOverlay } from '../Overlay/overlayStack';
 import { Text } from '../Text/Text';
 import { useStyles } from './ConfirmDialog.styles';
@@ -28,9 +30,18 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const styles = useStyles();
+  const visibility = useOverlay({ title, onDismiss: onCancel });
   return (
-    <OverlayFrame placement="center" onDismiss={onCancel}>
-      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+    <OverlayFrame
+      visibility={visibility}
+      placement="center"
+      onDismiss={onCancel}
+    >
+      <Animated.View
+        role="alertdialog"
+        aria-label={title}
+        style={[styles.dialog, { opacity: visibility }]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
@@ -54,7 +65,7 @@ export function ConfirmDialog({
             />
           </Column>
         </ScrollView>
-      </View>
+      </Animated.View>
     </OverlayFrame>
   );
 }

@@ -4,6 +4,7 @@ import { MORNING_HOUR } from '../../domain/reminderPresets';
 import { formatDateValue } from '../../format/formatDates';
 import { useNow } from '../../hooks/useAppSelector';
 import { Button } from '../Button/Button';
+import { Column } from '../Layout/Layout';
 import { type CloseOverlay, showOverlay } from '../Overlay/overlayStack';
 import { Sheet } from '../Sheet/Sheet';
 import { SwitchRow } from '../SwitchRow/SwitchRow';
@@ -55,7 +56,7 @@ function DateTimeSheet({
       title={title}
       onDismiss={() => close()}
       footer={
-        <>
+        <Column gap={8}>
           <Text
             aria-live="polite"
             variant="label"
@@ -70,7 +71,7 @@ function DateTimeSheet({
             disabled={error !== null}
             onPress={() => close(value)}
           />
-        </>
+        </Column>
       }
     >
       <MonthGrid selectedDate={date} onSelect={setDate} />

@@ -5,7 +5,7 @@ import { createStylesHook } from '../../theme/useTheme';
 const LABEL_HEIGHT = TYPOGRAPHY.caption.lineHeight;
 
 export const useStyles = createStylesHook(({ colors }) => ({
-  picker: { justifyContent: 'center' },
+  periods: { width: '100%', justifyContent: 'center' },
   stepper: {
     paddingVertical: 6,
     borderRadius: RADII.inset,

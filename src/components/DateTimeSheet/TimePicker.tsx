@@ -1,10 +1,11 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { TextInput } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/useTextLayout';
 import { FilterChip } from '../FilterChip/FilterChip';
 import { IconButton } from '../IconButton/IconButton';
 import { Column, Row } from '../Layout/Layout';
-import { MAX_FONT_SCALE, Text } from '../Text/Text';
+import { Text } from '../Text/Text';
 import { parseTimeEntry, type TimeEntry, toTimeEntry } from './timeEntry';
 import { useStyles } from './TimePicker.styles';
 
@@ -25,9 +26,9 @@ export function TimePicker({ entry, onChange }: TimePickerProps) {
     onChange(toTimeEntry((parseTimeEntry(entry)?.minuteOfDay ?? 0) + minutes));
 
   return (
-    <Row wrap gap={8} style={styles.picker}>
+    <Row wrap gap={8}>
       {STEPPERS.map(({ part, label, stepMinutes, stepLabel }) => (
-        <Row key={part} fill basis={160} gap={0} style={styles.stepper}>
+        <Row key={part} fill basis={130} gap={0} style={styles.stepper}>
           <IconButton
             icon={Minus}
             label={`${stepLabel} earlier`}
@@ -65,7 +66,12 @@ export function TimePicker({ entry, onChange }: TimePickerProps) {
         </Row>
       ))}
       {entry.period !== null && (
-        <Row role="radiogroup" aria-label="AM or PM" gap={8}>
+        <Row
+          role="radiogroup"
+          aria-label="AM or PM"
+          gap={8}
+          style={styles.periods}
+        >
           {(['AM', 'PM'] as const).map(period => (
             <FilterChip
               key={period}

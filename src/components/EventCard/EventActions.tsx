@@ -1,8 +1,11 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import type { ExtractedEvent } from '../../domain/screenshot';
 import { useDecide } from '../../hooks/useDecide';
+import type { Decision } from '../../interactions/decisions';
 import {
   approveEvent,
   confirmEvent,
@@ -10,11 +13,14 @@ import {
   editEvent,
   reverseEventDecision,
 } from '../../interactions/eventInteractions';
+import { useTextLayout } from '../../theme/useTextLayout';
 import { Button } from '../Button/Button';
 import { Chip } from '../Chip/Chip';
 import { IconButton } from '../IconButton/IconButton';
 import { Row } from '../Layout/Layout';
 import { useStyles } from './EventCard.styles';
+
+const DOUBLE_TAP_MS = 350;
 
 function getReversalLabel({ state, isLinked }: ExtractedEvent): string {
   if (state === 'dismissed') return 'Restore';
@@ -29,13 +35,28 @@ export function EventActions({
   alwaysConfirms?: boolean;
 }) {
   const styles = useStyles();
-  const decide = useDecide();
+  const { isCompact } = useTextLayout();
+  const runDecision = useDecide();
+  const [isLocked, setIsLocked] = useState(false);
+  const scheduleUnlock = useDebouncedCallback(
+    () => setIsLocked(false),
+    DOUBLE_TAP_MS,
+  );
   const isPending = event.state === 'pending';
+
+  // A decision puts its reversal under the finger, which the rest of a double tap must not hit.
+  const decide = (decision: Decision) => {
+    setIsLocked(true);
+    scheduleUnlock();
+    return runDecision(decision);
+  };
+
   return (
-    <Row wrap spread gap={10}>
+    <Row wrap spread gap={10} style={isLocked && styles.locked}>
       {isPending && (
         <Button
-          label="Add to calendar"
+          aria-label="Add to calendar"
+          label={isCompact ? 'Add' : 'Add to calendar'}
           icon={CalendarPlus}
           style={styles.mainAction}
           onPress={() =>
@@ -46,7 +67,7 @@ export function EventActions({
       {event.state === 'added' && (
         <Chip label="Added" icon={Check} tone="positive" />
       )}
-      {event.state === 'dismissed' && <Chip label="Dismissed" tone="gray" />}
+      {event.state === 'dismissed' && <Chip label="Dismissed" tone="plain" />}
       <Row gap={10} style={styles.otherActions}>
         <Button
           label={isPending ? 'Dismiss' : getReversalLabel(event)}

@@ -7,6 +7,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.inset,
     backgroundColor: colors.inset,
   },
+  locked: { pointerEvents: 'box-only' },
   mainAction: { flexGrow: 1 },
   otherActions: { marginLeft: 'auto' },
 }));

@@ -59,7 +59,7 @@ export const EventCard = memo(function EventCard({
     >
       <Row wrap align="flex-start">
         <DateTile timestamp={toTimestamp(event.start)} />
-        <Column fill basis={160} gap={1}>
+        <Column fill basis={150} gap={1}>
           <Text
             variant="rowTitle"
             color={event.state === 'dismissed' ? 'secondaryText' : 'text'}

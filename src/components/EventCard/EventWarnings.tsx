@@ -20,7 +20,7 @@ export function EventWarnings({ event }: { event: ExtractedEvent }) {
 
   const warnings: ChipProps[] = [];
   if (hasEnded(event, now))
-    warnings.push({ label: 'Already over', icon: Hourglass, tone: 'gray' });
+    warnings.push({ label: 'Already over', icon: Hourglass, tone: 'plain' });
   if (event.dateAmbiguities.length > 0)
     warnings.push({ label: formatAmbiguities(event.dateAmbiguities) });
   if (isAlreadyAdded)

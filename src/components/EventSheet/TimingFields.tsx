@@ -1,10 +1,13 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { getAlternativeDates } from '../../domain/alternativeDates';
 import { toWallTime } from '../../domain/dates';
 import { type EventTiming, getEventRange } from '../../domain/eventTiming';
 import { moveStart, toggleAllDay } from '../../domain/itemForms';
 import type { ExtractedEvent } from '../../domain/screenshot';
-import { formatDateValue } from '../../format/formatDates';
+import { formatDateValue, toMidSentence } from '../../format/formatDates';
 import { formatAmbiguities } from '../../format/formatEvents';
 import { useNow } from '../../hooks/useAppSelector';
+import { Button } from '../Button/Button';
 import { pickDateTime } from '../DateTimeSheet/DateTimeSheet';
 import { SelectField } from '../Field/Field';
 import { Row } from '../Layout/Layout';
@@ -25,6 +28,8 @@ export function TimingFields({
   onChange,
 }: TimingFieldsProps) {
   const now = useNow();
+  const ambiguities = timing.start === event.start ? event.dateAmbiguities : [];
+  const alternativeStarts = getAlternativeDates(timing.start, ambiguities);
   const end =
     timing.end ??
     (timing.allDay ? timing.start : toWallTime(getEventRange(timing).end));
@@ -52,13 +57,19 @@ export function TimingFields({
         <SelectField
           label="Starts"
           value={formatDateValue(timing.start, now)}
-          warning={
-            timing.start === event.start
-              ? formatAmbiguities(event.dateAmbiguities)
-              : undefined
-          }
+          warning={formatAmbiguities(ambiguities)}
           onPress={pickStart}
-        />
+        >
+          {alternativeStarts.map(start => (
+            <Button
+              key={start}
+              label={`Use ${toMidSentence(formatDateValue(start, now))}`}
+              variant="outline"
+              icon={ArrowLeftRight}
+              onPress={() => onChange(moveStart(timing, start))}
+            />
+          ))}
+        </SelectField>
         <SelectField
           label="Ends"
           value={formatDateValue(end, now)}

@@ -32,5 +32,5 @@ export const useStyles = createStylesHook(({ colors }) => ({
     outlineWidth: 0,
   },
   emptyInput: { fontFamily: TYPOGRAPHY.body.fontFamily },
-  message: { paddingHorizontal: GAP, paddingTop: 4 },
+  message: { paddingHorizontal: GAP, paddingVertical: 4 },
 }));

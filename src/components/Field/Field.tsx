@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/useTextLayout';
 import { useTheme } from '../../theme/useTheme';
 import { Column, Row } from '../Layout/Layout';
-import { MAX_FONT_SCALE, Text } from '../Text/Text';
+import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './Field.styles';
 
@@ -68,6 +69,8 @@ export function TextField({
 interface SelectFieldProps extends FieldProps {
   value: string;
   leading?: ReactNode;
+  /** Shortcuts to other values, shown beside the warning. */
+  children?: ReactNode;
   onPress: () => void;
 }
 
@@ -79,6 +82,7 @@ export function SelectField({
   error,
   warning,
   onPress,
+  children,
 }: SelectFieldProps) {
   const styles = useStyles();
   return (
@@ -100,7 +104,10 @@ export function SelectField({
           <Text variant="rowTitle">{value}</Text>
         </Row>
       </Touchable>
-      <FieldMessage error={error} warning={warning} />
+      <Row wrap spread gap={0}>
+        <FieldMessage error={error} warning={warning} />
+        {children}
+      </Row>
     </Column>
   );
 }

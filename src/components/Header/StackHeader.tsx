@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTextLayout } from '../../theme/useTextLayout';
 import { IconButton } from '../IconButton/IconButton';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
@@ -17,6 +18,7 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, isModal, children }: StackHeaderProps) {
   const navigation = useNavigation();
+  const { isCompact } = useTextLayout();
   return (
     <Row gutters style={styles.stackHeader}>
       <IconButton
@@ -31,7 +33,7 @@ export function StackHeader({ title, isModal, children }: StackHeaderProps) {
         style={title === undefined ? styles.untitled : styles.titled}
       >
         {title !== undefined && (
-          <Text role="heading" variant="section">
+          <Text role="heading" variant={isCompact ? 'cardTitle' : 'section'}>
             {title}
           </Text>
         )}

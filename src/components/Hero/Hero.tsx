@@ -13,7 +13,7 @@ interface HeroProps {
 export function Hero({ title, accessory, children }: HeroProps) {
   const styles = useStyles();
   return (
-    <Row wrap spread gap={8} style={styles.hero}>
+    <Row wrap spread gap={10} style={styles.hero}>
       <Column gap={2} align="flex-start" style={styles.content}>
         <Text variant="section" color="onTint">
           {title}

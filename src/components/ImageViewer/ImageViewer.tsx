@@ -4,6 +4,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   fitContainer,
@@ -14,7 +15,7 @@ import type { Screenshot } from '../../domain/screenshot';
 import { useServices } from '../../hooks/useServices';
 import { IconButton } from '../IconButton/IconButton';
 import { Column, Row } from '../Layout/Layout';
-import { useDismissHandler } from '../Overlay/OverlayHost';
+import { useOverlay } from '../Overlay/OverlayLayer';
 import { showOverlay } from '../Overlay/overlayStack';
 import { Text } from '../Text/Text';
 import { TOOLBAR_HEIGHT, useStyles } from './ImageViewer.styles';
@@ -38,7 +39,10 @@ function ImageViewer({
   const [isOriginalUnavailable, setIsOriginalUnavailable] = useState(
     screenshot.removedFromPhotos,
   );
-  useDismissHandler(onClose);
+  const visibility = useOverlay({
+    title: screenshot.title,
+    onDismiss: onClose,
+  });
 
   const storedPath =
     screenshot.archivedImage ??
@@ -54,10 +58,14 @@ function ImageViewer({
     zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
 
   return (
-    <View
+    <Animated.View
       style={[
         styles.viewer,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
+        {
+          opacity: visibility,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+        },
       ]}
     >
       <Row gutters gap={8} style={styles.toolbar}>
@@ -95,7 +103,7 @@ function ImageViewer({
           />
         </ResumableZoom>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

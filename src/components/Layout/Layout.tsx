@@ -1,5 +1,6 @@
 import { type FlexAlignType, View, type ViewProps } from 'react-native';
 import { GAP } from '../../theme/metrics';
+import { useTextLayout } from '../../theme/useTextLayout';
 import { useStyles } from './Layout.styles';
 
 interface ColumnProps extends ViewProps {
@@ -7,7 +8,7 @@ interface ColumnProps extends ViewProps {
   align?: FlexAlignType;
   /** Takes the remaining space of its parent. */
   fill?: boolean;
-  /** With `fill` in a wrapping row: the width below which it wraps instead of shrinking. */
+  /** With `fill` in a wrapping row: the width, at normal text size, below which it wraps. */
   basis?: number;
   /** Adds the screen's horizontal gutters. */
   gutters?: boolean;
@@ -23,11 +24,12 @@ export function Column({
   ...props
 }: ColumnProps) {
   const styles = useStyles();
+  const { fontScale } = useTextLayout();
   return (
     <View
       style={[
         { gap, alignItems: align },
-        fill && [styles.fill, { flexBasis: basis }],
+        fill && [styles.fill, { flexBasis: basis * fontScale }],
         gutters && styles.gutters,
         style,
       ]}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, TRANSITION_MS } from '../../theme/metrics';
+import { GAP } from '../../theme/metrics';
 import { useStyles } from './OverlayFrame.styles';
-import { useDismissHandler } from './OverlayHost';
 
 interface OverlayFrameProps {
+  visibility: SharedValue<number>;
   placement: 'bottom' | 'center';
   onDismiss: () => void;
   children: ReactNode;
@@ -14,18 +14,18 @@ interface OverlayFrameProps {
 
 /** Dims the screen, and places its content below the status bar and above the keyboard. */
 export function OverlayFrame({
+  visibility,
   placement,
   onDismiss,
   children,
 }: OverlayFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useDismissHandler(onDismiss);
+
   return (
     <>
       <Animated.View
-        entering={FadeIn.duration(TRANSITION_MS)}
-        style={styles.backdrop}
+        style={[styles.backdrop, { opacity: visibility }]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onDismiss()}
       />

@@ -1,36 +1,39 @@
 import type { ReactNode } from 'react';
+import { TRANSITION_MS } from '../../theme/metrics';
 
 export interface Overlay {
   id: number;
   content: ReactNode;
-  /** Settles the promise of `showOverlay`. */
-  onUnmount: () => void;
+  /** False while the overlay animates out. */
+  isOpen: boolean;
+  /** Resolves the promise of `showOverlay`. */
+  onClosed: () => void;
 }
 
 export type CloseOverlay<Result> = (result?: Result) => void;
 
 let overlays: readonly Overlay[] = [];
 let nextId = 0;
-const listeners = new Set<() => void>();
+let notifyHost: (() => void) | undefined;
 
 function setOverlays(nextOverlays: readonly Overlay[]): void {
   overlays = nextOverlays;
-  for (const listener of listeners) listener();
+  notifyHost?.();
 }
 
 export const getOverlays = () => overlays;
 
 export function subscribeToOverlays(listener: () => void): () => void {
-  listeners.add(listener);
+  notifyHost = listener;
   return () => {
-    listeners.delete(listener);
-    setOverlays([]);
+    notifyHost = undefined;
+    overlays = [];
   };
 }
 
 /**
  * Shows a sheet, dialog or viewer above all others. Resolves with the value passed to `close`, or
- * undefined if dismissed, after the overlay has unmounted: a toast shown earlier would go with it.
+ * with undefined if the user dismisses it.
  */
 export function showOverlay<Result>(
   render: (close: CloseOverlay<Result>) => ReactNode,
@@ -40,11 +43,19 @@ export function showOverlay<Result>(
     let closeResult: Result | undefined;
     const content = render(result => {
       closeResult = result;
-      setOverlays(overlays.filter(overlay => overlay.id !== id));
+      setOverlays(
+        overlays.map(overlay =>
+          overlay.id === id ? { ...overlay, isOpen: false } : overlay,
+        ),
+      );
+      setTimeout(
+        () => setOverlays(overlays.filter(overlay => overlay.id !== id)),
+        TRANSITION_MS,
+      );
     });
     setOverlays([
       ...overlays,
-      { id, content, onUnmount: () => resolve(closeResult) },
+      { id, content, isOpen: true, onClosed: () => resolve(closeResult) },
     ]);
   });
 }

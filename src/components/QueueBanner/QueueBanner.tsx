@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { formatCount } from '../../format/formatCount';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRunThunk } from '../../hooks/useRunThunk';
+import { selectEntitlementStatus } from '../../store/entitlement/entitlementSelectors';
 import { cancelQueue } from '../../store/queue/cancelQueue';
 import {
   selectQueuedCount,
@@ -43,8 +44,13 @@ const WAITING_NOTICES = {
   },
 };
 
+interface QueueBannerProps {
+  /** Set beside a single record, where Cancel must say that it covers the others too. */
+  isOnRecord?: boolean;
+}
+
 /** Shows the progress of the queue, or what it is waiting for. */
-export function QueueBanner() {
+export function QueueBanner({ isOnRecord }: QueueBannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -52,10 +58,11 @@ export function QueueBanner() {
   const status = useAppSelector(selectQueueStatus);
   const queuedCount = useAppSelector(selectQueuedCount);
   const settledCount = useAppSelector(selectSettledCount);
-  if (status === 'idle') return null;
+  const isPlanKnown = useAppSelector(selectEntitlementStatus) === 'ready';
+  if (status === 'idle' || !isPlanKnown) return null;
 
   const cancelAction: ButtonProps = {
-    label: 'Cancel',
+    label: isOnRecord && queuedCount > 1 ? 'Cancel all' : 'Cancel',
     onPress: () => runThunk(cancelQueue()),
   };
   if (status !== 'running') {

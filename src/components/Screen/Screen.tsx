@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,11 +24,13 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const listContentStyle = useListContentStyle();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      inert={!isFocused}
       style={[
         styles.screen,
         {

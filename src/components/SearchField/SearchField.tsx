@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/useTextLayout';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
-import { MAX_FONT_SCALE, Text } from '../Text/Text';
+import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './SearchField.styles';
 
@@ -43,7 +44,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={LABEL}
-        placeholder={LABEL}
+        placeholder="Search"
         placeholderTextColor={colors.secondaryText}
         autoCapitalize="none"
         autoCorrect={false}

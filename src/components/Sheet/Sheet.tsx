@@ -1,26 +1,22 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getBottomMargin, TRANSITION_MS } from '../../theme/metrics';
+import { getBottomMargin } from '../../theme/metrics';
 import { IconButton } from '../IconButton/IconButton';
 import { Row } from '../Layout/Layout';
 import { OverlayFrame } from '../Overlay/OverlayFrame';
+import { OVERLAY_TIMING, useOverlay } from '../Overlay/OverlayLayer';
 import { Text } from '../Text/Text';
 import { useStyles } from './Sheet.styles';
 
 const DISMISS_DRAG_DISTANCE = 80;
-const SLIDE_TIMING = {
-  duration: TRANSITION_MS,
-  easing: Easing.out(Easing.cubic),
-};
 
 interface SheetProps {
   title: string;
@@ -42,22 +38,29 @@ export function Sheet({
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(useWindowDimensions().height);
+  const { height } = useWindowDimensions();
+  const visibility = useOverlay({ title, onDismiss });
+  const dragOffset = useSharedValue(0);
   const position = useAnimatedStyle(() => ({
-    transform: [{ translateY: offset.get() }],
+    transform: [
+      { translateY: (1 - visibility.get()) * height + dragOffset.get() },
+    ],
   }));
-  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .onChange(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onChange(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      offset.set(withTiming(0, SLIDE_TIMING));
+      dragOffset.set(withTiming(0, OVERLAY_TIMING));
       if (translationY > DISMISS_DRAG_DISTANCE) onDismiss();
     });
 
   return (
-    <OverlayFrame placement="bottom" onDismiss={onDismiss}>
+    <OverlayFrame
+      visibility={visibility}
+      placement="bottom"
+      onDismiss={onDismiss}
+    >
       <Animated.View
         style={[
           styles.sheet,

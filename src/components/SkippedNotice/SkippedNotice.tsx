@@ -1,5 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { formatCount } from '../../format/formatCount';
+import { formatCount, formatQuota } from '../../format/formatCount';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useProcessAssets } from '../../hooks/useProcessAssets';
 import { useRunThunk } from '../../hooks/useRunThunk';
@@ -13,8 +13,8 @@ export function SkippedNotice() {
   const runThunk = useRunThunk();
   const processAssets = useProcessAssets();
   const skippedAssets = useAppSelector(selectSkippedAssets);
-  const canProcess =
-    useAppSelector(selectAvailableQuota) >= skippedAssets.length;
+  const availableQuota = useAppSelector(selectAvailableQuota);
+  const canProcess = availableQuota >= skippedAssets.length;
   if (skippedAssets.length === 0) return null;
 
   return (
@@ -23,7 +23,7 @@ export function SkippedNotice() {
       message={
         canProcess
           ? 'You had no extractions left then. You do now.'
-          : 'You have no free extractions left.'
+          : `You have ${formatQuota(availableQuota)}.`
       }
       icon={RefreshCw}
       tone={canProcess ? 'positive' : 'warning'}

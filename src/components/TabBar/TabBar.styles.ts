@@ -4,6 +4,15 @@ import { createStylesHook } from '../../theme/useTheme';
 const ADD_BUTTON_SIZE = 52;
 
 export const useStyles = createStylesHook(({ colors }) => ({
+  // Fades out the content that scrolls beneath the bar, which keeps it off the home bar.
+  underlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 20px 28px ${colors.background}`,
+  },
   bar: {
     position: 'absolute',
     left: 16,

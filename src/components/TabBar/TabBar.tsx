@@ -10,6 +10,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import type { TabParamList } from '../../navigation/routes';
 import { selectReviewCount } from '../../store/review/reviewSelectors';
 import { getBottomMargin } from '../../theme/metrics';
+import { useTextLayout } from '../../theme/useTextLayout';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -19,7 +20,9 @@ const MAX_BADGE_COUNT = 99;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const { isLargeText } = useTextLayout();
   const reviewCount = useAppSelector(selectReviewCount);
+  const bottomMargin = getBottomMargin(insets.bottom);
 
   const renderTab = (
     name: keyof TabParamList,
@@ -45,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         style={styles.tab}
         onPress={selectTab}
       >
-        <Icon glyph={icon} size={23} color={color} />
+        <Icon glyph={icon} size={isLargeText ? 30 : 23} color={color} />
         {badgeCount > 0 && (
           <View style={styles.badge}>
             <Text variant="tab" color="onPrimary" maxFontSizeMultiplier={1}>
@@ -55,34 +58,34 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Text>
           </View>
         )}
-        <Text
-          variant="tab"
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-        >
-          {name}
-        </Text>
+        {!isLargeText && (
+          <Text variant="tab" color={color} numberOfLines={1}>
+            {name}
+          </Text>
+        )}
       </Touchable>
     );
   };
 
   return (
-    <View style={[styles.bar, { bottom: getBottomMargin(insets.bottom) }]}>
-      <View role="tablist" style={styles.tabs}>
-        {renderTab('Library', Images)}
-        {renderTab('Review', Inbox, reviewCount)}
-        <View style={styles.addButtonSpace} />
-        {renderTab('Tasks', ListChecks)}
-        {renderTab('Settings', Settings)}
+    <>
+      <View style={[styles.underlay, { height: bottomMargin }]} />
+      <View style={[styles.bar, { bottom: bottomMargin }]}>
+        <View role="tablist" style={styles.tabs}>
+          {renderTab('Library', Images)}
+          {renderTab('Review', Inbox, reviewCount)}
+          <View style={styles.addButtonSpace} />
+          {renderTab('Tasks', ListChecks)}
+          {renderTab('Settings', Settings)}
+        </View>
+        <Touchable
+          aria-label="Add screenshots"
+          style={styles.addButton}
+          onPress={() => navigation.navigate('Picker')}
+        >
+          <Icon glyph={Plus} size={28} color="onPrimary" />
+        </Touchable>
       </View>
-      <Touchable
-        aria-label="Add screenshots"
-        style={styles.addButton}
-        onPress={() => navigation.navigate('Picker')}
-      >
-        <Icon glyph={Plus} size={28} color="onPrimary" />
-      </Touchable>
-    </View>
+    </>
   );
 }

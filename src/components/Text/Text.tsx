@@ -4,6 +4,7 @@ import {
 } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import type { TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALE } from '../../theme/useTextLayout';
 import { useTheme } from '../../theme/useTheme';
 import { styles } from './Text.styles';
 
@@ -12,8 +13,6 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   isCentered?: boolean;
 }
-
-export const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',

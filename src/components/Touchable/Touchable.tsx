@@ -9,9 +9,10 @@ import { styles } from './Touchable.styles';
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'children' | 'style'
+  'children' | 'style' | 'onPress'
 > {
   children?: ReactNode;
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +25,12 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      onKeyDown={event => {
+        // Pressable itself takes Space only as a button.
+        if (event.key !== ' ' || role === 'button' || props.disabled) return;
+        event.preventDefault();
+        props.onPress?.();
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

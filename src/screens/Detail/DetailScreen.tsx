@@ -5,11 +5,10 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { StackHeader } from '../../components/Header/StackHeader';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
-import { useAppSelector, useScreenshot } from '../../hooks/useAppSelector';
+import { useNow, useScreenshot } from '../../hooks/useAppSelector';
 import { useRunThunk } from '../../hooks/useRunThunk';
 import type { StackScreenProps } from '../../navigation/routes';
 import { verifyOriginal } from '../../store/cleanup/removeFromPhotos';
-import { selectIsForeground } from '../../store/device/deviceSlice';
 import { ItemSections } from './components/ItemSections';
 import { JobNotice } from './components/JobNotice';
 import { KeyPoints } from './components/KeyPoints';
@@ -21,11 +20,12 @@ export function DetailScreen({ route }: StackScreenProps<'Detail'>) {
   const runThunk = useRunThunk();
   const openMenu = useRecordMenu();
   const screenshot = useScreenshot(screenshotId);
-  const isForeground = useAppSelector(selectIsForeground);
+  const now = useNow();
 
+  // `now` changes on each return to the app, when Photos may have changed.
   useEffect(() => {
-    if (isForeground) void runThunk(verifyOriginal(screenshotId));
-  }, [isForeground, runThunk, screenshotId]);
+    void runThunk(verifyOriginal(screenshotId));
+  }, [now, runThunk, screenshotId]);
 
   if (!screenshot) {
     return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ImageMinus from 'lucide-react-native/icons/image-minus';
+import Inbox from 'lucide-react-native/icons/inbox';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import {
@@ -15,7 +16,8 @@ import { askToRemoveFromPhotos } from '../../interactions/askToRemoveFromPhotos'
 import { confirmDeletion } from '../../interactions/confirmDeletion';
 import { removeFromPhotos } from '../../store/cleanup/removeFromPhotos';
 import { selectIsPro } from '../../store/entitlement/entitlementSelectors';
-import type { AsyncThunk } from '../../store/types';
+import { updateScreenshot } from '../../store/library/saveScreenshots';
+import type { AppThunk, AsyncThunk } from '../../store/types';
 
 const removeOriginal =
   (screenshot: Screenshot): AsyncThunk =>
@@ -30,8 +32,25 @@ const removeOriginal =
     );
   };
 
-function getOptions({ status }: Screenshot, isPro: boolean) {
-  const options: Option<'reprocess' | 'remove-original' | 'delete'>[] = [];
+const moveToReview =
+  ({ id }: Screenshot): AppThunk =>
+  dispatch => {
+    dispatch(updateScreenshot(id, () => ({ reviewedAt: null })));
+    showToast({ message: 'Moved back to Review' });
+  };
+
+function getOptions({ status, reviewedAt }: Screenshot, isPro: boolean) {
+  const options: Option<
+    'review' | 'reprocess' | 'remove-original' | 'delete'
+  >[] = [];
+  if (reviewedAt !== null) {
+    options.push({
+      value: 'review',
+      label: 'Move back to Review',
+      icon: Inbox,
+      tone: 'indigo',
+    });
+  }
   if (status === 'done' || status === 'removed') {
     options.push({
       value: 'reprocess',
@@ -71,6 +90,7 @@ export function useRecordMenu() {
       'This screenshot',
       getOptions(screenshot, isPro),
     );
+    if (action === 'review') await runThunk(moveToReview(screenshot));
     if (action === 'reprocess') await processAssets([screenshot]);
     if (action === 'remove-original')
       await runThunk(removeOriginal(screenshot));

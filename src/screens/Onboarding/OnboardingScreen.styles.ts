@@ -19,6 +19,9 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.hero,
     backgroundColor: colors.tint,
   },
+  // The minimum height fits the longest copy, so that the illustrations share one size.
+  copy: { gap: GAP, minHeight: 180 },
+  title: { maxWidth: 280 },
   dots: { justifyContent: 'center', paddingBottom: GAP },
   dot: {
     width: 8,

@@ -126,12 +126,14 @@ export function OnboardingScreen({
             <View aria-hidden style={styles.illustration}>
               {illustration}
             </View>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            <Text variant="lead" color="secondaryText">
-              {text}
-            </Text>
+            <View style={styles.copy}>
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <Text variant="lead" color="secondaryText">
+                {text}
+              </Text>
+            </View>
           </ScrollView>
         ))}
       </ScrollView>

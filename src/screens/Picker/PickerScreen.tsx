@@ -15,6 +15,7 @@ import {
   grantsAccess,
   type PermissionStatus,
 } from '../../services/Permissions';
+import { useGetScreenshotsInfiniteQuery } from '../../store/device/deviceQueries';
 import { selectPermissions } from '../../store/device/deviceSlice';
 import {
   openSystemSettings,
@@ -23,6 +24,7 @@ import {
 import { selectScreenshotsByAssetId } from '../../store/library/librarySelectors';
 import { AssetGrid } from './components/AssetGrid';
 import { ProcessBar } from './components/ProcessBar';
+import { listAssets } from './gridEntries';
 import { isSelectable, type Selection, updateSelection } from './selection';
 
 function AccessRequest({ status }: { status: PermissionStatus | undefined }) {
@@ -52,11 +54,13 @@ function AccessRequest({ status }: { status: PermissionStatus | undefined }) {
 export function PickerScreen() {
   const status = useAppSelector(selectPermissions).photos;
   const records = useAppSelector(selectScreenshotsByAssetId);
-  const [selection, setSelection] = useState<Selection>(new Map());
+  const [selection, setSelection] = useState<Selection>(new Set());
   const hasAccess = grantsAccess(status);
-  // Auto-sync can queue an asset after the user selected it.
-  const selectedAssets = [...selection.values()].filter(({ assetId }) =>
-    isSelectable(records.get(assetId)),
+  const { data } = useGetScreenshotsInfiniteQuery(null, { skip: !hasAccess });
+  // After the user has selected an asset, it can leave Photos, or auto-sync can queue it.
+  const selectedAssets = listAssets(data?.pages ?? []).filter(
+    ({ assetId }) =>
+      selection.has(assetId) && isSelectable(records.get(assetId)),
   );
   const selectAssets = (assets: readonly PhotoAsset[], isSelected: boolean) =>
     setSelection(current => updateSelection(current, assets, isSelected));

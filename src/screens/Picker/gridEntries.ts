@@ -14,13 +14,15 @@ export interface GridEntry {
   assets: PhotoAsset[];
 }
 
+export function listAssets(pages: readonly ScreenshotPage[]): PhotoAsset[] {
+  return removeDuplicateAssets(pages.flatMap(({ assets }) => assets));
+}
+
 export function groupByMonth(
   pages: readonly ScreenshotPage[],
 ): Map<number, PhotoAsset[]> {
   const months = new Map<number, PhotoAsset[]>();
-  for (const asset of removeDuplicateAssets(
-    pages.flatMap(({ assets }) => assets),
-  )) {
+  for (const asset of listAssets(pages)) {
     const date = new Date(asset.capturedAt);
     const month = new Date(date.getFullYear(), date.getMonth()).getTime();
     const assets = months.get(month) ?? [];

@@ -1,8 +1,8 @@
 import type { PhotoAsset } from '../../domain/photoAsset';
 import type { Screenshot } from '../../domain/screenshot';
 
-/** The selected assets by id, in the order of selection. */
-export type Selection = ReadonlyMap<string, PhotoAsset>;
+/** The ids of the selected assets. */
+export type Selection = ReadonlySet<string>;
 
 export function isSelectable(record: Screenshot | undefined): boolean {
   return record === undefined || record.status === 'failed';
@@ -13,9 +13,9 @@ export function updateSelection(
   assets: readonly PhotoAsset[],
   isSelected: boolean,
 ): Selection {
-  const updated = new Map(selection);
+  const updated = new Set(selection);
   for (const asset of assets) {
-    if (isSelected) updated.set(asset.assetId, asset);
+    if (isSelected) updated.add(asset.assetId);
     else updated.delete(asset.assetId);
   }
   return updated;

@@ -9,11 +9,12 @@ export const styles = StyleSheet.create({
     gap: GAP,
     paddingVertical: 10,
   },
+  heroAction: { marginTop: 4 },
   checklist: { paddingHorizontal: GUTTER },
   tasks: { marginVertical: -6 },
   pastEvent: { paddingBottom: GAP },
   // The Done button's touch target is taller than the chips beside it.
-  cardHeader: { marginTop: -6 },
+  cardHeader: { marginTop: -7 },
   ringLabel: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

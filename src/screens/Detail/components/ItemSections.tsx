@@ -6,20 +6,25 @@ import { Column } from '../../../components/Layout/Layout';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { TaskRow } from '../../../components/TaskRow/TaskRow';
 import { Text } from '../../../components/Text/Text';
-import type { Screenshot } from '../../../domain/screenshot';
+import { hasResult, type Screenshot } from '../../../domain/screenshot';
 import { useDecide } from '../../../hooks/useDecide';
 import { composeEvent } from '../../../interactions/eventInteractions';
 import { composeTask } from '../../../interactions/taskInteractions';
 import { GAP } from '../../../theme/metrics';
 import { useStyles } from '../DetailScreen.styles';
 
-export function ItemSections({
-  screenshot: { id, events, tasks },
-}: {
-  screenshot: Screenshot;
-}) {
+export function ItemSections({ screenshot }: { screenshot: Screenshot }) {
   const styles = useStyles();
   const decide = useDecide();
+  const { id, events, tasks } = screenshot;
+  const renderAbsence = (itemName: string) => (
+    <Text color="secondaryText">
+      {hasResult(screenshot)
+        ? `No ${itemName} from this screenshot.`
+        : 'Not read yet.'}
+    </Text>
+  );
+
   return (
     <>
       <Column gap={2}>
@@ -32,9 +37,7 @@ export function ItemSections({
           }}
         />
         <Column gap={GAP}>
-          {events.length === 0 && (
-            <Text color="secondaryText">No events from this screenshot.</Text>
-          )}
+          {events.length === 0 && renderAbsence('events')}
           {events.map(event => (
             <View key={event.id} style={styles.eventFrame}>
               <EventCard event={event} alwaysConfirms />
@@ -52,9 +55,7 @@ export function ItemSections({
           }}
         />
         <Column gap={GAP}>
-          {tasks.length === 0 && (
-            <Text color="secondaryText">No tasks from this screenshot.</Text>
-          )}
+          {tasks.length === 0 && renderAbsence('tasks')}
           {tasks.map(task => (
             <Card key={task.id}>
               <TaskRow task={task} isExpanded />

@@ -11,7 +11,7 @@ import { useProcessAssets } from '../../../hooks/useProcessAssets';
 /** Shows the state of the record's job while it is queued, and its error after a failure. */
 export function JobNotice({ screenshot }: { screenshot: Screenshot }) {
   const processAssets = useProcessAssets();
-  if (isInQueue(screenshot)) return <QueueBanner />;
+  if (isInQueue(screenshot)) return <QueueBanner isOnRecord />;
   if (screenshot.error === null) return null;
   return (
     <Notice

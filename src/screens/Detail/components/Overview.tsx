@@ -45,7 +45,7 @@ export function Overview({ screenshot }: { screenshot: Screenshot }) {
           <Icon glyph={Maximize2} size={14} color="onInverse" />
         </View>
       </ThumbnailButton>
-      <Column fill basis={190} gap={6} align="flex-start">
+      <Column fill basis={150} gap={6} align="flex-start">
         {hasResult(screenshot) && (
           <Touchable
             aria-label={`Category: ${appearance.label}`}

@@ -5,7 +5,7 @@ import { BrandMark } from '../../../components/BrandMark/BrandMark';
 import { Column } from '../../../components/Layout/Layout';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import { Text } from '../../../components/Text/Text';
-import { formatCount } from '../../../format/formatCount';
+import { formatCount, formatQuota } from '../../../format/formatCount';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectAvailableQuota } from '../../../store/queue/queueSelectors';
 import { useStyles } from '../PaywallScreen.styles';
@@ -16,7 +16,7 @@ function formatReason(availableQuota: number, requestedCount?: number): string {
     requestedCount === undefined
       ? ''
       : `picked ${formatCount(requestedCount, 'screenshot')} and `;
-  return `You ${picked}have ${formatCount(availableQuota, 'free extraction')} left.`;
+  return `You ${picked}have ${formatQuota(availableQuota)}.`;
 }
 
 export function Benefits({ requestedCount }: { requestedCount?: number }) {

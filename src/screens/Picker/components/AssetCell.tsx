@@ -1,6 +1,8 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { View } from 'react-native';
 import { CheckMark } from '../../../components/CheckMark/CheckMark';
 import { Chip } from '../../../components/Chip/Chip';
+import { IconTile } from '../../../components/IconTile/IconTile';
 import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import type { PhotoAsset } from '../../../domain/photoAsset';
@@ -8,6 +10,7 @@ import { hasResult, type Screenshot } from '../../../domain/screenshot';
 import { joinParts } from '../../../format/formatCount';
 import { formatDateValue } from '../../../format/formatDates';
 import { useNow } from '../../../hooks/useAppSelector';
+import { useTextLayout } from '../../../theme/useTextLayout';
 import { useStyles } from '../PickerScreen.styles';
 import { isSelectable } from '../selection';
 
@@ -30,10 +33,18 @@ export function AssetCell({
   onToggle,
 }: AssetCellProps) {
   const styles = useStyles();
+  const { isLargeText } = useTextLayout();
   const captureTime = formatDateValue(asset.capturedAt, useNow());
   const mark = getMark(record);
   const isMarked = mark !== null;
   const isChecked = isSelected && !isMarked;
+  const renderMark = (label: string) =>
+    isLargeText ? (
+      <IconTile icon={CheckCheck} />
+    ) : (
+      <Chip label={label} tone="positive" />
+    );
+
   return (
     <Touchable
       testID={`asset-${asset.assetId}`}
@@ -53,11 +64,7 @@ export function AssetCell({
           isMarked && styles.markedOverlay,
         ]}
       >
-        {isMarked ? (
-          <Chip label={mark} tone="positive" />
-        ) : (
-          <CheckMark isChecked={isChecked} />
-        )}
+        {isMarked ? renderMark(mark) : <CheckMark isChecked={isChecked} />}
       </View>
     </Touchable>
   );

@@ -64,14 +64,20 @@ export function AssetGrid({ selection, onSelect }: AssetGridProps) {
     const isAllSelected = selectableAssets.every(({ assetId }) =>
       selection.has(assetId),
     );
+    const actionLabel = isAllSelected ? 'Deselect all' : 'Select all';
+    const monthName = formatDate(
+      month,
+      isSameYear(month, now) ? 'month' : 'monthYear',
+    );
     return (
       <Row gutters wrap spread gap={0} style={styles.monthHeading}>
         <Text role="heading" variant="cardTitle">
-          {formatDate(month, isSameYear(month, now) ? 'month' : 'monthYear')}
+          {monthName}
         </Text>
         {selectableAssets.length > 0 && (
           <Button
-            label={isAllSelected ? 'Deselect all' : 'Select all'}
+            label={actionLabel}
+            aria-label={`${actionLabel} in ${monthName}`}
             variant="link"
             onPress={() =>
               isAllSelected

@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button/Button';
 import { Row } from '../../../components/Layout/Layout';
 import { Text } from '../../../components/Text/Text';
 import type { PhotoAsset } from '../../../domain/photoAsset';
-import { formatCount } from '../../../format/formatCount';
+import { formatQuota } from '../../../format/formatCount';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useProcessAssets } from '../../../hooks/useProcessAssets';
 import { returnToLibrary } from '../../../navigation/routes';
@@ -29,7 +29,7 @@ export function ProcessBar({ assets, onDeselect }: ProcessBarProps) {
       {assets.length > availableQuota && (
         <Row wrap spread gap={0}>
           <Text color="secondaryText">
-            You have {formatCount(availableQuota, 'free extraction')} left.
+            You have {formatQuota(availableQuota)}.
           </Text>
           {availableQuota > 0 && (
             <Button

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { Button } from '../../../components/Button/Button';
 import { Card } from '../../../components/Card/Card';
 import { Chip } from '../../../components/Chip/Chip';
 import { EventCard } from '../../../components/EventCard/EventCard';
@@ -14,6 +13,7 @@ import { useNow, useScreenshot } from '../../../hooks/useAppSelector';
 import { useDecide } from '../../../hooks/useDecide';
 import { useOpenDetail } from '../../../hooks/useOpenDetail';
 import { CATEGORY_APPEARANCE } from '../../../theme/categoryAppearance';
+import { useTextLayout } from '../../../theme/useTextLayout';
 import { finishReview } from '../reviewInteractions';
 import { styles } from '../ReviewScreen.styles';
 
@@ -26,6 +26,7 @@ export const ReviewCard = memo(function ReviewCard({
   screenshotId: string;
 }) {
   const now = useNow();
+  const { isCompact } = useTextLayout();
   const decide = useDecide();
   const openDetail = useOpenDetail(screenshotId);
   const screenshot = useScreenshot(screenshotId);
@@ -47,15 +48,15 @@ export const ReviewCard = memo(function ReviewCard({
             <Row wrap spread gap={4} style={styles.cardHeader}>
               <Row wrap gap={8}>
                 <Chip {...CATEGORY_APPEARANCE[screenshot.category]} />
-                <Text variant="caption" color="secondaryText">
-                  {formatCaptureDay(screenshot.capturedAt, now)}
-                </Text>
+                {!isCompact && (
+                  <Text variant="caption" color="secondaryText">
+                    {formatCaptureDay(screenshot.capturedAt, now)}
+                  </Text>
+                )}
               </Row>
-              <Button
-                label="Done"
-                variant="outline"
-                onPress={() => decide(finishReview(screenshot))}
-              />
+              <Touchable onPress={() => decide(finishReview(screenshot))}>
+                <Chip label="Done" tone="plain" isLarge />
+              </Touchable>
             </Row>
             <Touchable
               accessibilityHint="Opens the details"

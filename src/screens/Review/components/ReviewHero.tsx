@@ -10,12 +10,14 @@ import {
   selectReviewCount,
   selectReviewFeed,
 } from '../../../store/review/reviewSelectors';
+import { useTextLayout } from '../../../theme/useTextLayout';
 import { addAllEvents } from '../reviewInteractions';
 import { styles } from '../ReviewScreen.styles';
 import { ProgressRing } from './ProgressRing';
 
 export function ReviewHero() {
   const decide = useDecide();
+  const { isCompact } = useTextLayout();
   const { undecided, reviewedTodayCount } = useAppSelector(selectReviewFeed);
   const reviewCount = useAppSelector(selectReviewCount);
   return (
@@ -31,8 +33,9 @@ export function ReviewHero() {
       >
         {undecided.events.length > 0 ? (
           <Button
-            label={`Add all events (${undecided.events.length})`}
+            label={`${isCompact ? 'Add all' : 'Add all events'} (${undecided.events.length})`}
             icon={CalendarCheck}
+            style={styles.heroAction}
             onPress={() => decide(addAllEvents(undecided.events))}
           />
         ) : (

@@ -48,7 +48,9 @@ export const SummaryRow = memo(function SummaryRow({
     >
       <Thumbnail source={screenshot} width={44} />
       <Column fill gap={1}>
-        <Text variant="rowTitle">{screenshot.title}</Text>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {screenshot.title}
+        </Text>
         <Text variant="detail" color="secondaryText">
           {screenshot.summary}
         </Text>
