@@ -47,6 +47,12 @@ export async function createRelay({
     );
   });
 
+  // A cached reply would keep the text of a screenshot after the user has deleted it.
+  relay.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
   drainConnectionsOnClose(relay);
   relay.addHook('onClose', () => engine.close());
 

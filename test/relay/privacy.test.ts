@@ -31,6 +31,12 @@ async function sendScreenshot(options, fields?) {
   };
 }
 
+test('no cache may store a reply', async () => {
+  const { response } = await sendScreenshot({});
+
+  expect(response.headers.get('cache-control')).toBe('no-store');
+});
+
 test('a success logs its route and status, and the provider gets no client address', async () => {
   const { relay, response, requestLog, findLeaks } = await sendScreenshot({});
 
