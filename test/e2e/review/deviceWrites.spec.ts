@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import type { Fault } from '../../../dev/fakes/phoneState';
 import { createRecord } from '../../support/records';
 import type { PhoneDriver } from '../support/PhoneDriver';
 import { expect, PLATFORMS, test } from './support/fixtures';
-import { BILL, CONCERT, DENTIST } from './support/records';
+import { AMBIGUOUS_DINNER, BILL, CONCERT, DENTIST } from './support/records';
 
 const RECORD = createRecord(0, { events: [DENTIST, CONCERT], tasks: [BILL] });
 
@@ -16,18 +17,21 @@ function expectWrittenTitles(phone: PhoneDriver, titles: string[]) {
   return expect.poll(getTitles).toEqual(titles);
 }
 
-/** Fails every state write after the next device write, which leaves what a kill there would. */
-function failStorageAfterDeviceWrite(page: Page) {
-  return page.evaluate(async () => {
-    const { phone } = await window.devicePromise;
-    phone.subscribe((state, previous) => {
-      if (
-        state.calendarEntries !== previous.calendarEntries ||
-        state.reminders !== previous.reminders
-      )
-        phone.setState({ faults: ['keyValueWrite'] });
-    });
-  });
+/** Turns `fault` on as soon as the app has written to the calendar or the reminders. */
+function injectFaultAfterDeviceWrite(page: Page, fault: Fault) {
+  return page.evaluate(
+    async faults => {
+      const { phone } = await window.devicePromise;
+      phone.subscribe((state, previous) => {
+        if (
+          state.calendarEntries !== previous.calendarEntries ||
+          state.reminders !== previous.reminders
+        )
+          phone.setState({ faults });
+      });
+    },
+    [fault],
+  );
 }
 
 test('a double tap writes one event and one reminder', async ({
@@ -53,6 +57,38 @@ test('a double tap writes one event and one reminder', async ({
   await expectWrittenTitles(phone, ['Dentist']);
 });
 
+test('the second tap of a double tap reaches no other control', async ({
+  ui,
+}) => {
+  await ui.launchReview([
+    createRecord(0, { events: [CONCERT, AMBIGUOUS_DINNER], tasks: [BILL] }),
+  ]);
+  await ui.getByRole('button', 'Dismiss', ui.getEvent('Concert')).dblclick();
+  await ui.pressAdd('Dinner');
+  await ui.getByRole('button', 'Add event').dblclick();
+
+  await expect(ui.getEvent('Dinner')).toContainText('Added');
+  await expect(ui.getEvent('Concert')).toContainText('Dismissed');
+  await ui.expectCalendar([{ title: 'Dinner' }]);
+});
+
+test('Add all reports a write that fails partway, and leaves the other events pending', async ({
+  ui,
+  page,
+  phone,
+}) => {
+  await ui.launchReview([RECORD]);
+  await injectFaultAfterDeviceWrite(page, 'calendarWrite');
+  await ui.pressButton(/^Add all/);
+  await ui.pressButton('Add 2 events');
+
+  await expect(ui.getAlert(/Added 1 of 2 events.*didn't accept/)).toBeVisible();
+  await expectWrittenTitles(phone, ['Dentist']);
+  await expect(
+    ui.getByRole('button', 'Add to calendar', ui.getEvent('Concert')),
+  ).toBeVisible();
+});
+
 for (const platform of PLATFORMS) {
   test(`a kill between the device write and the state write leaves one entry on ${platform}`, async ({
     ui,
@@ -63,7 +99,8 @@ for (const platform of PLATFORMS) {
       decide: () => Promise<void>,
       titles: string[],
     ) => {
-      await failStorageAfterDeviceWrite(page);
+      // A failed state write leaves in storage what a kill at that point would.
+      await injectFaultAfterDeviceWrite(page, 'keyValueWrite');
       await decide();
       await expect(ui.getAlert("Couldn't save")).toBeVisible();
       await expectWrittenTitles(phone, titles);

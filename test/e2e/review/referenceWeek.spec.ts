@@ -13,7 +13,10 @@ import {
 const MAX_TAP_COUNT = 35;
 const SCROLL_STEP = 400;
 
-test.use({ viewport: PHONE_VIEWPORT });
+test.use({
+  viewport: PHONE_VIEWPORT,
+  contextOptions: { reducedMotion: 'no-preference' },
+});
 
 /** Counts the taps that the page receives outside OS prompts. */
 function createTapCounter(page: Page) {

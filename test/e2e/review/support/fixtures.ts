@@ -1,7 +1,8 @@
+import { CONTEXT_OPTIONS } from '../../support/browserOptions';
 import { test as base } from '../../support/fixtures';
 import { AppDriver } from './AppDriver';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const PHONE_VIEWPORT = CONTEXT_OPTIONS.viewport;
 export const PLATFORMS = ['ios', 'android'] as const;
 
 export const test = base.extend<{ ui: AppDriver }>({
