@@ -8,11 +8,11 @@ import { recognizeText } from './recognition/recognizeText';
 import { TesseractPool } from './recognition/TesseractPool';
 
 /** The app sends at most four requests at once. */
-const MAX_DEFAULT_WORKER_COUNT = 4;
+export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 4);
 
 /** Creates the keyless engine, which reads screenshots offline with Tesseract and layout rules. */
 export async function createOcrEngine({
-  workerCount = Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT),
+  workerCount = DEFAULT_WORKER_COUNT,
 }: { workerCount?: number } = {}): Promise<ExtractionEngine> {
   const pool = new TesseractPool(workerCount);
   await pool.loadLanguage('en');

@@ -5,6 +5,9 @@ const EDGE_PUNCTUATION = /^[\s,;:·|.!?¿¡@)–-]+|[\s,;:·|.!?@(–-]+$/g;
 const SENTENCE_BREAK =
   /(?<=[.!?])(?<!\b(?:Dra?|Mrs?|Ms|Mme|Sra?|St|Prof|Nr|No|vs|\p{Lu})\.|(?:^|am |den |zum |bis |vom |[,.] )\d\d?\.) (?=[\p{Lu}¿¡])/u;
 
+/** Joins the passages of a `sourceText`. */
+export const SOURCE_SEPARATOR = ' … ';
+
 export const splitSentences = (text: string) => text.split(SENTENCE_BREAK);
 
 export const countWords = (text: string) =>

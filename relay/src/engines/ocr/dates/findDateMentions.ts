@@ -7,9 +7,16 @@ import {
   type ParsedResult,
 } from 'chrono-node';
 import { range } from 'es-toolkit';
-import { addDays, getWeekday } from '../../../dates/calendar';
+import { addDays, getWeekday, isValidDate } from '../../../dates/calendar';
 import { type Weekday, WEEKDAYS } from '../../engineOutput';
-import { RELATIVE_DAYS, TIME_ZONE, UNITS } from '../vocabulary/dates';
+import {
+  DATE_HOMOGRAPHS,
+  RELATIVE_DAYS,
+  SUPERSEDED_DATES,
+  TIME_ZONE,
+  UNITS,
+  VAGUE_DATES,
+} from '../vocabulary/dates';
 import type { DateConventions } from './dateConventions';
 
 export interface Day {
@@ -19,6 +26,8 @@ export interface Day {
   /** `start` in the year that puts it nearest to the reference date. */
   nearestDate: string;
   weekday: Weekday | null;
+  /** True for "tomorrow" or "Friday", as opposed to a day of the month. */
+  isRelative: boolean;
   isOrderAmbiguous: boolean;
 }
 
@@ -42,13 +51,18 @@ export interface DateMention {
 const NUMERIC_DATE = /(?<![\d/-])(\d\d?)[/-](\d\d?)(?![\d:])/;
 const WEEKDAY_AND_DAY =
   /^(?:\p{L}+\.?,? (?:the )?(\d\d?)(?:st|nd|rd|th)?|(\d\d?) \p{L}+)$/u;
+const QUANTITY = new RegExp(
+  String.raw`(?<![\d:.])\d[\d.,/]* ?${UNITS.alternatives}(?!\p{L})`,
+  'giu',
+);
+const FIGURE =
+  /\p{Sc} ?[\d.,]+|[\d.,]+ ?[\p{Sc}%°]|\b24\/7\b(?!\/)|\b\d{3}-\d{4}\b/gu;
 const NON_DATES = [
-  new RegExp(
-    String.raw`(?<![\d:.])\d[\d.,/]* ?${UNITS.source.replace(/^\(.*?\)/, '')}`,
-    'giu',
-  ),
-  /\p{Sc} ?[\d.,]+|[\d.,]+ ?[\p{Sc}%°]|\b24\/7\b|\bnow\b|\b\d{3}-\d{4}\b/giu,
-  /\b(?:sat|sun|wed|may|so|do|mit|mar|mer)\b(?!\.?,? (?:at )?\d)(?<!\d(?:th)? \w+)/g,
+  QUANTITY,
+  FIGURE,
+  VAGUE_DATES,
+  DATE_HOMOGRAPHS,
+  SUPERSEDED_DATES,
 ];
 
 /** Rewrites `text` for chrono-node, and keeps every character at its index. */
@@ -83,6 +97,7 @@ const createDay = (date: string): Day => ({
   start: date,
   nearestDate: date,
   weekday: null,
+  isRelative: true,
   isOrderAmbiguous: false,
 });
 
@@ -93,11 +108,13 @@ function readDay(
 ): Day | undefined {
   const date = formatDate(start);
   const weekday = readWeekday(start);
+  if (!isValidDate(date)) return undefined;
   if (!start.isCertain('day'))
     return weekday
       ? createDay(date < referenceDate ? addDays(date, 7) : date)
       : undefined;
-  if (!/\d/.test(text) && !RELATIVE_DAYS.anywhere.test(text)) return undefined;
+  const isRelative = RELATIVE_DAYS.anywhere.test(text);
+  if (!isRelative && !/\d/.test(text)) return undefined;
 
   const [, first, second] = NUMERIC_DATE.exec(text)?.map(Number) ?? [];
   const isReversible =
@@ -113,6 +130,7 @@ function readDay(
         : undefined,
     nearestDate: date,
     weekday,
+    isRelative,
     isOrderAmbiguous: isReversible && !isOrderCertain && !weekday,
   };
 }
@@ -174,10 +192,12 @@ export function findDateMentions(
           day.endsWith(dayOfMonth.padStart(2, '0')) &&
           getWeekday(day) === readWeekday(heading),
       );
-    return date ? [{ index: 0, text, day: createDay(date) }] : [];
+    return date
+      ? [{ index: 0, text, day: { ...createDay(date), isRelative: false } }]
+      : [];
   }
 
-  return results
+  const mentions = results
     .map(result => ({
       index: result.index,
       text: text.slice(result.index, result.index + result.text.length),
@@ -185,4 +205,22 @@ export function findDateMentions(
       time: readTime(result),
     }))
     .filter(({ day, time }) => day ?? time);
+
+  // chrono-node reads "Mon., 15 Feb" and "Tomorrow, 8 Jan" as two days, of which the date holds.
+  return mentions.map((mention, index) => {
+    const next = mentions[index + 1];
+    const isAdjacent =
+      next && next.index <= mention.index + mention.text.length + 3;
+    return isAdjacent &&
+      mention.day?.isRelative &&
+      next.day?.isRelative === false
+      ? { ...mention, day: next.day }
+      : mention;
+  });
 }
+
+/** Sets the year nearest to the reference date, for a day that does not count from the capture. */
+export const pinYear = (mention: DateMention): DateMention => ({
+  ...mention,
+  day: mention.day && { ...mention.day, start: mention.day.nearestDate },
+});

@@ -1,13 +1,21 @@
 import { takeRightWhile, upperFirst } from 'es-toolkit';
 import { countWords, trimPhrase } from '../text';
-import { EVENT_NOUNS } from '../vocabulary/events';
+import { BOOKING_STATUSES, EVENT_NOUNS } from '../vocabulary/events';
 import { CLAUSE_WORDS, CONNECTIVES, COPULAS } from '../vocabulary/grammar';
 import { LOCATION_PREPOSITIONS } from '../vocabulary/places';
+import { TASK_VERBS } from '../vocabulary/tasks';
 
 const PHRASE_END = new RegExp(
   `[,;:!?·(]| [–-] |${CLAUSE_WORDS.source}|${COPULAS.source}|${LOCATION_PREPOSITIONS.source}`,
   'iu',
 );
+
+/** Tells "Call me" from "Call with Sam". */
+const IMPERATIVE = new RegExp(
+  `^${TASK_VERBS.source} (?!with|is|at|on|of|moved|·)`,
+  'iu',
+);
+const STATUS_PREFIX = new RegExp(`^.*${BOOKING_STATUSES.source} ?:`, 'iu');
 
 /** Returns the words at the end of `text` that can modify a noun. */
 const takeModifiers = (text: string) =>
@@ -21,10 +29,11 @@ const takeModifiers = (text: string) =>
 
 /**
  * Finds the noun phrase that names an event in a sentence without its dates: the phrase around an
- * event noun ("your haircut with Rosa is ·"), or else the subject ("Pilates is on ·").
+ * event noun ("your haircut with Rosa is ·"), or else the subject ("Pilates is on ·", "Pilates ·?").
  */
 export function findEventName(undatedText: string): string | undefined {
   const noun = EVENT_NOUNS.anywhere.exec(undatedText);
+  if (IMPERATIVE.test(undatedText) && noun?.index === 0) return undefined;
   if (noun) {
     const [complement = ''] = undatedText
       .slice(noun.index + noun[0].length)
@@ -35,6 +44,10 @@ export function findEventName(undatedText: string): string | undefined {
       (countWords(complement) <= 7 ? complement : '');
     return upperFirst(trimPhrase(name));
   }
+  const proposal = /^([^·]+)·[ ·]*\?$/.exec(undatedText)?.[1]?.trim();
+  if (proposal && takeModifiers(proposal).join(' ') === proposal)
+    return upperFirst(proposal);
+
   const copula = COPULAS.anywhere.exec(undatedText);
   const [predicate = ''] = undatedText.slice(copula?.index).split('·');
   if (!copula || trimPhrase(predicate)) return undefined;
@@ -43,3 +56,9 @@ export function findEventName(undatedText: string): string | undefined {
     undefined
   );
 }
+
+/** Reads "Eye test" from the heading "Eye test booked" or "Reminder: Eye test". */
+export const removeBookingStatus = (heading: string) =>
+  trimPhrase(
+    heading.replace(STATUS_PREFIX, '').replace(BOOKING_STATUSES.atEnd, ''),
+  ) || heading;

@@ -1,7 +1,11 @@
-import type { Category } from '@snapsprig/contract';
 import { compact, maxBy, uniq } from 'es-toolkit';
-import { getGapY } from '../geometry';
-import type { Page, Passage } from '../interpretation/Page';
+import { getGapX, getGapY } from '../geometry';
+import type { Topic } from '../interpretation/classifyPage';
+import {
+  isTimestampField,
+  type Page,
+  type Passage,
+} from '../interpretation/Page';
 import {
   type Block,
   findBlockAbove,
@@ -12,14 +16,15 @@ import { formatHeading, trimPhrase } from '../text';
 import {
   ADMISSION_LABELS,
   ALL_DAY_LABELS,
-  BOOKING_STATUSES,
   CANCELLATION_CUES,
   EVENT_NOUNS,
 } from '../vocabulary/events';
 import { AMOUNT } from '../vocabulary/facts';
 import { FIELD_LABELS, GENERIC_HEADINGS } from '../vocabulary/interface';
 import { LOCATION_PREPOSITIONS } from '../vocabulary/places';
+import { removeBookingStatus } from './findEventName';
 import {
+  findDestination,
   findLocationInText,
   findPageLocation,
   isLocation,
@@ -33,6 +38,8 @@ interface Entry extends Slot {
   nameBlock?: Block;
   location?: string;
 }
+
+const isEventTopic = (topic: Topic) => topic === 'event' || topic === 'travel';
 
 const isName = (text: string) =>
   /\p{L}{3}/u.test(text) &&
@@ -52,19 +59,23 @@ function listItemBlocks(block: Block, { passages, blocks }: Page): Block[] {
     .map(passage => passage.block);
   const keepUndated = (other?: Block) =>
     other && undated.includes(other) && !other.field ? other : undefined;
-  const beside = undated.find(
+  const row = undated.filter(
     other =>
-      other.left > block.right &&
-      getGapY(other, block) < 0.3 * block.size &&
-      !other.field,
+      !other.field &&
+      getGapX(other, block) > 0 &&
+      getGapY(other, block) < 0.3 * block.size,
   );
-  const above = keepUndated(findBlockAbove(block, blocks));
-  const below = keepUndated(findBlockBelow(beside ?? block, blocks));
+  const beside =
+    row.find(({ left }) => left > block.left) ??
+    row.find(({ panel }) => panel === block.panel);
+  const listNeighbors = (start: Block, findNext: typeof findBlockAbove) => {
+    const nearest = keepUndated(findNext(start, blocks));
+    return [nearest, nearest && keepUndated(findNext(nearest, blocks, 0.9))];
+  };
   return compact([
-    above && keepUndated(findBlockAbove(above, blocks, 0.9)),
-    above,
+    ...listNeighbors(block, findBlockAbove).reverse(),
     beside,
-    below,
+    ...listNeighbors(beside ?? block, findBlockBelow),
   ]);
 }
 
@@ -92,8 +103,24 @@ function describeSlot(slot: Slot, page: Page): Entry {
     ...slot,
     name: isOwnName ? ownParts[0] : nameBlock?.text,
     nameBlock,
-    location: findLocationInText(undatedText) ?? details.find(isLocation)?.text,
+    location:
+      findLocationInText(undatedText) ??
+      details.find(isLocation)?.text ??
+      findDestination(nameBlock?.text ?? ''),
   };
+}
+
+/** Names a journey by the places printed with its two times. */
+function describeJourney(slot: Slot, page: Page): Entry {
+  const entry = describeSlot(slot, page);
+  const destination = slot.arrival && describeSlot(slot.arrival, page).name;
+  return entry.name && destination && destination !== entry.name
+    ? {
+        ...entry,
+        name: `${entry.name} to ${destination}`,
+        location: entry.name,
+      }
+    : entry;
 }
 
 /** An agenda may print the end time under the start time, beside one name. */
@@ -111,40 +138,58 @@ function mergeEndTimes(entries: Entry[]): Entry[] {
   });
 }
 
-function isEvent(entry: Entry, page: Page, topic: Category): boolean {
-  const text = `${entry.name ?? ''} ${getSlotText(entry)}`;
-  if (CANCELLATION_CUES.anywhere.test(text)) return false;
-  // A time range is never a timestamp, so it is an event even after it has passed.
-  if (entry.time?.end !== undefined)
-    return topic !== 'shopping' && topic !== 'receipt';
-  if (ALL_DAY_LABELS.anywhere.test(text)) return true;
-  if (isPast(entry, page)) return false;
-  if (entry.time) return topic !== 'shopping';
+/** A past date is a timestamp, unless a ticket or a poster gives it a label or emphasis. */
+function isTimestamp(entry: Entry, page: Page, topic: Topic): boolean {
+  const { field, size } = entry.passage.block;
+  const isEmphasized =
+    size >= page.bodySize && entry.day.nearestDate !== page.captureDate;
+  const isAnnounced = isEventTopic(topic) && (field ?? isEmphasized);
   return (
-    topic === 'event' || topic === 'travel' || EVENT_NOUNS.anywhere.test(text)
+    isTimestampField(entry.passage) || (isPast(entry, page) && !isAnnounced)
   );
 }
 
-const removeBookingStatus = (heading: string) =>
-  trimPhrase(
-    heading
-      .replace(new RegExp(`^.*${BOOKING_STATUSES.source} ?:`, 'iu'), '')
-      .replace(BOOKING_STATUSES.atEnd, ''),
-  ) || heading;
+function isEvent(
+  entry: Entry,
+  page: Page,
+  topic: Topic,
+  heading = '',
+): boolean {
+  const { day, time, name = '' } = entry;
+  const text = `${name} ${getSlotText(entry)}`;
+  const isRecord =
+    topic === 'shopping' ||
+    (topic === 'receipt' && day.nearestDate <= page.captureDate);
+  if (isRecord || CANCELLATION_CUES.anywhere.test(`${heading} ${text}`))
+    return false;
+
+  const hasEvidence =
+    isEventTopic(topic) || EVENT_NOUNS.anywhere.test(`${heading} ${text}`);
+  // Neither a time range nor "all day" is a timestamp, so it is an event even after it has passed.
+  if (time?.end !== undefined || ALL_DAY_LABELS.anywhere.test(text))
+    return hasEvidence || topic !== 'other';
+  if (day.end && !time) return hasEvidence;
+  if (isTimestamp(entry, page, topic) || topic === 'other') return false;
+  if (!time) return hasEvidence && !day.isRelative;
+  const isAgendaRow = name !== '' && entry.passage !== entry.dayPassage;
+  return hasEvidence || isAgendaRow || !day.isRelative;
+}
 
 /** Finds the events of a ticket, a poster or an agenda, where position relates dates to names. */
 export function findLayoutPlans(
   passages: Passage[],
   page: Page,
-  topic: Category,
+  topic: Topic,
   heading?: string,
 ): Plan[] {
   const candidates = mergeEndTimes(
     findSlots(passages, page, topic === 'travel').map(slot =>
-      describeSlot(slot, page),
+      describeJourney(slot, page),
     ),
   );
-  const upcoming = candidates.filter(entry => isEvent(entry, page, topic));
+  const upcoming = candidates.filter(entry =>
+    isEvent(entry, page, topic, heading),
+  );
   // An agenda's earlier entries are events too, if a later one under the same heading is.
   const entries = candidates.filter(
     entry =>
@@ -163,9 +208,15 @@ export function findLayoutPlans(
       ? removeBookingStatus(heading)
       : undefined;
 
+  // Many times without names of their own are a timetable, a forecast or opening hours.
+  if (!isList && entries.length > 2) return [];
+
   return entries.flatMap(
-    ({ day, time, name, location, passage, dayPassage }) => {
-      const title = isList ? name : (pageTitle ?? name);
+    ({ day, time, name, location, passage, dayPassage, arrival }) => {
+      const title =
+        isList || !pageTitle || (name?.includes(pageTitle) && arrival)
+          ? name
+          : pageTitle;
       if (!title) return [];
       return {
         title: formatHeading(title),

@@ -17,6 +17,10 @@ const PREPOSITIONAL_PHRASE = new RegExp(
 );
 const PROPER_NAME =
   /^\p{Lu}[\p{L}'-]+(?: (?:(?:&|of|de|del|la) )*[\p{Lu}\d][\p{L}\d'-]*)*/u;
+const DEPARTURE_POINT_LIST = new RegExp(
+  `(?:${DEPARTURE_POINTS.source}[, ·]*)+`,
+  'iu',
+);
 const NAME_BEFORE_STREET = /((?:\p{Lu}[\p{L}'-]+ )+)on $/u;
 
 /** Finds a venue after a preposition ("in the main hall"), a street address, or both. */
@@ -49,8 +53,19 @@ export function findLocationInText(text: string): string | undefined {
   return formatHeading(parts.filter(Boolean).join(', ')) || undefined;
 }
 
+/** Reads the venue from a name such as "Trip to the City Museum". */
+export function findDestination(name: string): string | undefined {
+  const destination = PROPER_NAME.exec(
+    name.split(/ (?:to|at) (?:the )?/)[1] ?? '',
+  )?.[0];
+  return destination && VENUE_NOUNS.anywhere.test(destination)
+    ? destination
+    : undefined;
+}
+
 export const isLocation = ({ text, field }: Block) =>
   !field &&
+  !/^\p{Ll}/u.test(text) &&
   countWords(text) <= MAX_LOCATION_WORDS &&
   !/[!?]$|\p{Ll}{4}\.$/u.test(text) &&
   (STREET_ADDRESS.test(text) || VENUE_NOUNS.anywhere.test(text));
@@ -81,7 +96,7 @@ export function findPageLocation(
       : address.text;
   }
   const departurePoint = blocks
-    .map(({ text }) => DEPARTURE_POINTS.anywhere.exec(text)?.[0])
+    .map(({ text }) => DEPARTURE_POINT_LIST.exec(text)?.[0])
     .find(Boolean);
   const location = places[0]?.text ?? departurePoint;
   return location && formatHeading(trimPhrase(location));

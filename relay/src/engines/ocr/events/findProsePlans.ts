@@ -19,6 +19,10 @@ function readSchedule(passage: Passage, isChange: boolean) {
   return { day: getDay(source), time: getTime(source) };
 }
 
+/** "Lunch tomorrow?" is not yet a plan, whereas "the party is on 3 June" is. */
+const isFirmPlan = (plan: Plan, page: Page) =>
+  plan.time !== undefined || !(plan.day.isRelative || isPast(plan, page));
+
 /**
  * Finds the events announced in `sentences`, in order, so that a later sentence can complete, move or
  * cancel an earlier plan. `defaultTitle` names an event that the text does not.
@@ -79,14 +83,5 @@ export function findProsePlans(
     lastName = name ?? lastName;
   }
 
-  // "Lunch tomorrow?" is not yet a plan, whereas "the party is on 3 June" is.
-  return plans.filter(
-    plan =>
-      !isPast(
-        { day: plan.day, time: plan.time && { ...plan.time, start: Infinity } },
-        page,
-      ) &&
-      (plan.time ??
-        plan.sources[0]?.mentions.some(({ text }) => /\d/.test(text))),
-  );
+  return plans.filter(plan => isFirmPlan(plan, page));
 }

@@ -10,6 +10,7 @@ import {
   ADMISSION_LABELS,
   ALL_DAY_LABELS,
   END_LABELS,
+  FLIGHT_TERMS,
   START_LABELS,
 } from '../vocabulary/events';
 import { canDateEvent, getDay, getTime } from './Plan';
@@ -21,6 +22,8 @@ export interface Slot {
   /** The passage with the time, or with the day where there is no time. */
   passage: Passage;
   dayPassage: Passage;
+  /** The other end of a journey. */
+  arrival?: Slot;
 }
 
 /** How far below a time its date may be, in multiples of the text size. */
@@ -105,6 +108,11 @@ export function findSlots(
   );
   const firstAdmission = hasStart ? undefined : allSlots.find(isAdmission);
 
+  // A flight's arrival is in a zone that the ticket does not state, so it cannot end the event.
+  const isFlight = page.blocks.some(({ text }) =>
+    FLIGHT_TERMS.anywhere.test(text),
+  );
+
   const slots: Slot[] = [];
   for (const slot of allSlots) {
     if (isAdmission(slot) && slot !== firstAdmission) continue;
@@ -115,7 +123,11 @@ export function findSlots(
       previous.time?.end === undefined &&
       !START_LABELS.anywhere.test(slot.passage.text);
     if (!isEnd(slot) && !isArrival) slots.push(slot);
-    else if (previous) slots.splice(-1, 1, extendSlot(previous, slot));
+    else if (previous)
+      slots.splice(-1, 1, {
+        ...(isFlight ? previous : extendSlot(previous, slot)),
+        arrival: isTravel ? slot : undefined,
+      });
   }
   return slots;
 }

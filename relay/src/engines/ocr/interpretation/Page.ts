@@ -4,12 +4,16 @@ import {
   type DateConventions,
   detectDateConventions,
 } from '../dates/dateConventions';
-import { type DateMention, findDateMentions } from '../dates/findDateMentions';
+import {
+  type DateMention,
+  findDateMentions,
+  pinYear,
+} from '../dates/findDateMentions';
 import type { Language } from '../language';
 import type { Layout } from '../layout/analyzeLayout';
 import { type Block, findBlockBelow, getProminence } from '../layout/Block';
 import { countWords, splitSentences, trimPhrase } from '../text';
-import { CHAT_STATUSES } from '../vocabulary/interface';
+import { CHAT_STATUSES, FIELD_LABELS } from '../vocabulary/interface';
 
 /** One sentence of a block, or the whole of a block that has only one. */
 export interface Passage {
@@ -31,11 +35,19 @@ export interface Page extends Layout {
   conventions: DateConventions;
 }
 
-/** The share of the image's height in which a chat shows its name. */
-const HEADER_HEIGHT = 0.125;
+/** The share of the image's height that the status bar and the title bar take. */
+const TITLE_BAR_HEIGHT = 0.125;
 
 export const isDateOnly = ({ mentions, undatedText }: Passage) =>
   mentions.length > 0 && countWords(trimPhrase(undatedText)) === 0;
+
+/** Tests for a date at the end of a row that starts with a name, as in a list of messages. */
+export const isTimestampField = ({ block: { field }, mentions }: Passage) =>
+  field !== undefined &&
+  !FIELD_LABELS.anywhere.test(field.label) &&
+  mentions.some(
+    ({ text, day, time }) => text === field.value && !(day && time),
+  );
 
 function splitPassages(
   block: Block,
@@ -64,9 +76,11 @@ function readMessages(
   let sentDate = captureDate;
   return blocks.flatMap(block => {
     const [passage] = splitPassages(block, captureDate, conventions);
-    const isSmall = blocks.some(
-      other => countWords(other.text) > 3 && block.size < 0.9 * other.size,
-    );
+    const isSmall =
+      !/[?!]$/.test(block.text) &&
+      blocks.some(
+        other => countWords(other.text) > 3 && block.size < 0.9 * other.size,
+      );
     if (passage && isDateOnly(passage) && isSmall) {
       const date = passage.mentions[0]?.day?.nearestDate ?? sentDate;
       // A bare weekday was read as the coming one, but a message is from the past.
@@ -79,8 +93,15 @@ function readMessages(
     const isMetadata =
       isSenderName(block, blocks) ||
       CHAT_STATUSES.exactly.test(trimPhrase(passage?.undatedText ?? '')) ||
-      (isSmall && !/\p{L}{3}/u.test(block.text));
-    return isMetadata ? [] : splitPassages(block, sentDate, conventions);
+      (isSmall && /^\d\S* ?\S{0,3}$/.test(block.text));
+    if (isMetadata) return [];
+    const passages = splitPassages(block, sentDate, conventions);
+    return sentDate === captureDate
+      ? passages
+      : passages.map(message => ({
+          ...message,
+          mentions: message.mentions.map(pinYear),
+        }));
   });
 }
 
@@ -110,14 +131,17 @@ export function createPage(
 
   const header = blocks.filter(
     ({ top, panel }) =>
-      top < HEADER_HEIGHT * bounds.bottom &&
+      top < TITLE_BAR_HEIGHT * bounds.bottom &&
       panel.right - panel.left > 0.85 * bounds.right,
   );
   return {
     ...page,
     chatName: maxBy(
       header.filter(
-        ({ text }) => /\p{L}{3}/u.test(text) && countWords(text) <= 5,
+        ({ text }) =>
+          /[\p{L}\d]{2}/u.test(text) &&
+          countWords(text) <= 5 &&
+          !CHAT_STATUSES.exactly.test(text),
       ),
       getProminence,
     )?.text,

@@ -8,11 +8,14 @@ import type { Page } from './Page';
 const MIN_SCORE = 2;
 const MIN_PARAGRAPH_WORDS = 15;
 
+/** The category that a page's content suggests, or undefined where it has too little evidence for any. */
+export type Topic = Category | undefined;
+
 /** Scores each category by its terms on the page, by the layout, and by the items found so far. */
 export function classifyPage(
   page: Page,
   { eventCount = 0, taskCount = 0 } = {},
-): Category {
+): Topic {
   if (page.isChat) return 'chat';
   const { blocks, buttons, bodySize } = page;
   const text = [...blocks, ...buttons].map(block => block.text).join('\n');
@@ -45,5 +48,5 @@ export function classifyPage(
     ({ score }) => score,
   );
   if (best && best.score >= MIN_SCORE) return best.category;
-  return taskCount > 0 ? 'reminder' : 'other';
+  return taskCount > 0 ? 'reminder' : undefined;
 }

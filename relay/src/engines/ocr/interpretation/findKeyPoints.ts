@@ -9,9 +9,9 @@ import {
   TOTAL_LABELS,
 } from '../vocabulary/facts';
 import { CONNECTIVES } from '../vocabulary/grammar';
-import { FIELD_LABELS } from '../vocabulary/interface';
+
 import { DEPARTURE_POINTS, STREET_ADDRESS } from '../vocabulary/places';
-import { isDateOnly, type Page, type Passage } from './Page';
+import { isDateOnly, isTimestampField, type Page, type Passage } from './Page';
 
 const MAX_KEY_POINT_COUNT = 8;
 const MAX_KEY_POINT_WORDS = 16;
@@ -19,13 +19,9 @@ const MAX_KEY_POINT_WORDS = 16;
 /** Ranks a passage by how likely the user is to copy it, from 1 down. Returns 0 for no fact. */
 function rankFact(passage: Passage, isChat: boolean): number {
   const { text, block, mentions } = passage;
-  const isTimestamp =
-    block.field &&
-    !FIELD_LABELS.exactly.test(block.field.label) &&
-    /^\d\d?:\d\d ?([ap]m)?$/i.test(block.field.value);
   if (
     countWords(text) > MAX_KEY_POINT_WORDS ||
-    isTimestamp ||
+    isTimestampField(passage) ||
     text.endsWith('?')
   )
     return 0;
@@ -44,7 +40,8 @@ function rankFact(passage: Passage, isChat: boolean): number {
     return mentions.some(({ day, time }) => day && time) ? 3 : 0;
   if (!/\p{L}{3}/u.test(text)) return 0;
   if (block.field) return CHARGE_LABELS.atStart.test(text) ? 4 : 2;
-  if (/\d/.test(text) && text.split(' ').length > 2) return 3;
+  if (/\d/.test(text) && (text.split(' ').length > 2 || /%|\d{5}/.test(text)))
+    return 3;
   return block.marker && !isChat && countWords(text) > 2 && !isSentence(text)
     ? 4
     : 0;
@@ -62,8 +59,8 @@ export function findKeyPoints(passages: Passage[], { isChat }: Page): string[] {
 }
 
 /** Lists the distinct words of the page. Where there are too many, names and long words stay. */
-export function listKeywords({ blocks }: Page): string[] {
-  const words = blocks
+export function listKeywords({ blocks, buttons }: Page): string[] {
+  const words = [...blocks, ...buttons]
     .flatMap(
       ({ text }) => text.match(/[\p{L}\d][\p{L}\d'.-]+[\p{L}\d]/gu) ?? [],
     )

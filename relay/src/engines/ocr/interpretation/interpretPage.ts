@@ -1,11 +1,14 @@
+import { foldText } from '@snapsprig/contract';
 import { difference, uniqBy } from 'es-toolkit';
 import type { EngineOutput } from '../../engineOutput';
 import { findEvents } from '../events/findEvents';
 import { createTask, getTaskWording } from '../tasks/createTask';
 import { findListItems } from '../tasks/findListItems';
 import { findProseTasks } from '../tasks/findProseTasks';
-import { formatHeading, trimPhrase } from '../text';
+import { SOURCE_SEPARATOR, splitSentences, trimPunctuation } from '../text';
+import { AMOUNT } from '../vocabulary/facts';
 import { TASK_BUTTONS } from '../vocabulary/tasks';
+import { chooseTitle } from './chooseTitle';
 import { classifyPage } from './classifyPage';
 import { findHeading } from './findHeading';
 import { findKeyPoints, listKeywords } from './findKeyPoints';
@@ -22,23 +25,18 @@ const OUTPUT_WITHOUT_TEXT: EngineOutput = {
   tasks: [],
 };
 
-const OPENING_WORD_COUNT = 8;
+const getComparisonKey = (text: string) => foldText(trimPunctuation(text));
 
 export function interpretPage(page: Page): EngineOutput {
-  const firstBlock = page.blocks.find(({ text }) => /[\p{L}\d]{3}/u.test(text));
-  if (!firstBlock) return OUTPUT_WITHOUT_TEXT;
+  const keywords = listKeywords(page);
+  if (keywords.length === 0) return OUTPUT_WITHOUT_TEXT;
 
   const topic = classifyPage(page);
   const heading = page.isChat
     ? undefined
     : findHeading(page, topic === 'travel');
 
-  // The empty circles of a checkout or a settings page are radio buttons.
-  const candidateItems = findListItems(page);
-  const isTaskList = ['reminder', 'note', 'event', 'travel'].includes(
-    classifyPage(page, { taskCount: candidateItems.length }),
-  );
-  const listItems = isTaskList ? candidateItems : [];
+  const listItems = findListItems(page, topic);
   const passages = difference(
     page.passages,
     listItems.flatMap(({ item, dates }) => [item, ...dates]),
@@ -62,31 +60,39 @@ export function interpretPage(page: Page): EngineOutput {
     ({ text }) => text,
   );
 
-  const chatTitle = page.chatName && `Chat with ${page.chatName}`;
-  const openingWords = trimPhrase(
-    firstBlock.text.split(' ', OPENING_WORD_COUNT).join(' '),
+  const title = chooseTitle(
+    page,
+    heading,
+    events,
+    listItems.map(({ item }) => item.text),
   );
-  const title =
-    heading ??
-    events[0]?.title ??
-    chatTitle ??
-    formatHeading(openingWords || firstBlock.text);
-  const category = classifyPage(page, {
-    eventCount: events.length,
-    taskCount: tasks.length,
-  });
-  const quotedTexts = [...events, ...tasks].flatMap(
-    ({ sourceText }) => sourceText?.split(' … ') ?? [],
-  );
+  const category =
+    topic === 'travel'
+      ? topic
+      : (classifyPage(page, {
+          eventCount: events.length,
+          taskCount: tasks.length,
+        }) ?? 'other');
+  const summary = writeSummary(page, { title, category, events, tasks });
+  const shownTexts = [
+    title,
+    ...splitSentences(summary),
+    ...events.map(event => event.title),
+    ...[...events, ...tasks].flatMap(
+      ({ sourceText }) => sourceText?.split(SOURCE_SEPARATOR) ?? [],
+    ),
+  ].map(getComparisonKey);
   const otherPassages = passages.filter(
-    ({ text }) => formatHeading(text) !== title && !quotedTexts.includes(text),
+    ({ text, block }) =>
+      (block.field && AMOUNT.test(text)) ||
+      !shownTexts.includes(getComparisonKey(text)),
   );
   return {
     title,
     category,
-    summary: writeSummary(page, { title, category, events, tasks }),
+    summary,
     keyPoints: findKeyPoints(otherPassages, page),
-    keywords: listKeywords(page),
+    keywords,
     events,
     tasks,
   };

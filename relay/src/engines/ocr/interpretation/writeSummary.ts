@@ -1,19 +1,28 @@
-import { compact, maxBy } from 'es-toolkit';
+import type { Category } from '@snapsprig/contract';
+import { compact, lowerFirst, maxBy, upperFirst } from 'es-toolkit';
 import { parsePartialDate } from '../../../dates/partialDate';
 import type { EngineEvent, EngineOutput, EngineTask } from '../../engineOutput';
-import { countWords, formatHeading, isSentence } from '../text';
+import { findBlockBelow } from '../layout/Block';
+import { countWords, formatHeading, isSentence, trimPhrase } from '../text';
 import {
   AMOUNT,
   CHARGE_LABELS,
   PAYMENT_METHODS,
+  SERVICE_NUMBERS,
   TOTAL_LABELS,
 } from '../vocabulary/facts';
 import { GREETINGS } from '../vocabulary/grammar';
-import { isDateOnly, type Page } from './Page';
+import { TASK_VERBS } from '../vocabulary/tasks';
+import { isDateOnly, isTimestampField, type Page } from './Page';
 
 const MAX_LISTED_COUNT = 3;
 /** A summary takes a second sentence from the page only while it is shorter than this. */
 const SHORT_SUMMARY_LENGTH = 70;
+
+const PRICE_LABELS: Partial<Record<Category, string>> = {
+  receipt: 'Amount',
+  shopping: 'Priced at',
+};
 
 const endSentence = (text: string) => (/[.!?]$/.test(text) ? text : `${text}.`);
 
@@ -28,7 +37,7 @@ function formatList(items: string[]): string {
 
 /** Formats a partial date as "3 June at 09:40" or "June 3 at 9:40 AM". */
 function formatDate(partialDate: string, { conventions }: Page): string {
-  const { monthDay, time } = parsePartialDate(partialDate);
+  const { monthDay, time, offset } = parsePartialDate(partialDate);
   const locale = conventions.isDayFirst ? 'en-GB' : 'en-US';
   // Any leap year will do, since the year is not shown.
   const date = new Date(`2000-${monthDay}T${time ?? '00:00'}Z`);
@@ -37,36 +46,61 @@ function formatDate(partialDate: string, { conventions }: Page): string {
     month: 'long',
     timeZone: 'UTC',
   });
-  return time
-    ? `${day} at ${date.toLocaleTimeString(locale, { timeStyle: 'short', timeZone: 'UTC' })}`
-    : day;
+  if (!time) return day;
+  const clock = date.toLocaleTimeString(locale, {
+    timeStyle: 'short',
+    timeZone: 'UTC',
+  });
+  return `${day} at ${clock}${offset ? ` (UTC${offset})` : ''}`;
 }
 
-function describeEvents(events: EngineEvent[], page: Page): string | undefined {
+function describeEvents(
+  events: EngineEvent[],
+  page: Page,
+  pageTitle: string,
+): string | undefined {
   const [event] = events;
   if (events.length > 1)
     return `${events.length} events: ${formatList(events.map(({ title }) => title))}`;
   if (!event) return undefined;
+
+  // The app shows the summary under the title, so a trip is named by its flight or train instead.
+  const service = page.blocks
+    .map(({ text }) => SERVICE_NUMBERS.anywhere.exec(text)?.[0])
+    .find(Boolean);
+  const subject = event.title === pageTitle ? service : event.title;
   const start = formatDate(event.start, page);
-  const schedule =
-    event.allDay && event.end
-      ? `from ${start} to ${formatDate(event.end, page)}`
-      : `on ${start}`;
-  return compact([`${event.title} ${schedule}`, event.location]).join(', ');
+  const endDay = parsePartialDate(event.end ?? '').monthDay;
+  const isMultiDay = event.end && endDay && !event.start.includes(endDay);
+  const schedule = isMultiDay
+    ? `from ${start} to ${formatDate(`--${endDay}`, page)}`
+    : `on ${start}`;
+  return compact([
+    upperFirst(compact([subject, schedule]).join(' ')),
+    event.location,
+  ]).join(', ');
 }
 
 function describeTasks(tasks: EngineTask[], page: Page): string | undefined {
   const [task] = tasks;
-  if (tasks.length > 1)
-    return `${tasks.length} tasks: ${formatList(tasks.map(({ text }) => text))}`;
-  return task?.due
-    ? `${task.text} by ${formatDate(task.due, page)}`
-    : task?.text;
+  if (!task) return undefined;
+  const areVerbs =
+    tasks.every(({ text }) => /^\p{Lu}\p{Ll}/u.test(text)) &&
+    tasks.some(({ text }) => TASK_VERBS.atStart.test(text));
+  const texts = tasks.map(({ text }) => (areVerbs ? lowerFirst(text) : text));
+  const deadline =
+    tasks.length === 1 && task.due ? `, due ${formatDate(task.due, page)}` : '';
+  return `To do: ${formatList(texts)}${deadline}`;
 }
 
 /** Describes a bill by its total and items, or a product by its price. */
-function describePurchase({ blocks }: Page): (string | undefined)[] {
-  const priced = blocks.filter(({ text }) => AMOUNT.test(text));
+function describePurchase(
+  { blocks }: Page,
+  priceLabel: string,
+): (string | undefined)[] {
+  const priced = blocks.filter(
+    ({ text, field }) => AMOUNT.test(text) && (field ?? !isSentence(text)),
+  );
   const total = priced.findLast(({ text }) => TOTAL_LABELS.atStart.test(text));
   const items = priced
     .filter(
@@ -86,11 +120,32 @@ function describePurchase({ blocks }: Page): (string | undefined)[] {
     ];
   if (items.length > 1) return [`${items.length} items: ${formatList(items)}`];
   const price = AMOUNT.exec(maxBy(priced, ({ size }) => size)?.text ?? '')?.[0];
-  return price ? [`Priced at ${price}`, payment] : [];
+  const features = blocks
+    .filter(
+      ({ marker, text, field }) => marker && !field && countWords(text) > 2,
+    )
+    .map(({ text }) => text);
+  return price
+    ? [`${priceLabel} ${price}`, payment ?? features.slice(0, 2).join(', ')]
+    : [];
+}
+
+/** Returns an amount or a temperature in display type. */
+function describeMainFigure({ blocks, bodySize }: Page): string | undefined {
+  const figure = blocks.find(
+    ({ text, size }) =>
+      size > 1.8 * bodySize && (AMOUNT.test(text) || /\d°/.test(text)),
+  );
+  if (!figure?.text.includes('°'))
+    return figure && `Amount ${AMOUNT.exec(figure.text)?.[0]}`;
+  return compact([
+    figure.field?.value ?? figure.text,
+    findBlockBelow(figure, blocks, 0.6)?.text,
+  ]).join(', ');
 }
 
 /** Quotes the opening sentences, or else lists the first phrases. */
-function describeText({ passages }: Page, title: string): string[] {
+function describeText({ passages, isChat }: Page, title: string): string[] {
   const texts = passages
     .filter(
       passage => !isDateOnly(passage) && !GREETINGS.atStart.test(passage.text),
@@ -101,13 +156,24 @@ function describeText({ passages }: Page, title: string): string[] {
         /^[\p{Lu}\d¿¡"]/u.test(text) && !title.includes(formatHeading(text)),
     );
   const [first, second] = texts.filter(
-    text => isSentence(text) && countWords(text) > 4,
+    text => (isChat || isSentence(text)) && countWords(text) > 4,
   );
   if (first)
     return second && first.length < SHORT_SUMMARY_LENGTH
       ? [first, second]
       : [first];
-  const phrases = texts.filter(text => countWords(text) > 1).map(formatHeading);
+  const figures = passages.filter(
+    passage =>
+      passage.block.field &&
+      /\d/.test(passage.text) &&
+      !isTimestampField(passage),
+  );
+  const phrases =
+    figures.length > 1
+      ? figures.map(({ text }) => text)
+      : texts
+          .filter(text => countWords(trimPhrase(text)) > 1)
+          .map(formatHeading);
   return [
     phrases.length > 0 ? phrases.slice(0, MAX_LISTED_COUNT).join(', ') : title,
   ];
@@ -123,13 +189,18 @@ export function writeSummary(
     tasks,
   }: Pick<EngineOutput, 'title' | 'category' | 'events' | 'tasks'>,
 ): string {
-  const isPurchase = category === 'receipt' || category === 'shopping';
+  const priceLabel = PRICE_LABELS[category];
   const facts = compact([
-    describeEvents(events, page),
-    ...(isPurchase ? describePurchase(page) : []),
+    describeEvents(events, page, title),
+    ...(priceLabel ? describePurchase(page, priceLabel) : []),
     describeTasks(tasks, page),
   ]);
-  return (facts.length > 0 ? facts : describeText(page, title))
+  const figure =
+    priceLabel || events.length > 0 ? undefined : describeMainFigure(page);
+  return compact([
+    figure,
+    ...(facts.length > 0 ? facts : describeText(page, title)),
+  ])
     .map(endSentence)
     .join(' ');
 }

@@ -8,7 +8,11 @@ import {
 } from '../geometry';
 import type { RecognizedText, TextLine } from '../recognition/recognizeText';
 import { countWords } from '../text';
-import { COMPOSER_PLACEHOLDERS, CONTROLS } from '../vocabulary/interface';
+import {
+  COMPOSER_PLACEHOLDERS,
+  CONTROLS,
+  METADATA_LABELS,
+} from '../vocabulary/interface';
 import type { Block } from './Block';
 import { groupParagraphs } from './groupParagraphs';
 import { pairFields } from './pairFields';
@@ -41,6 +45,11 @@ function isTabLabel(line: TextLine, lines: TextLine[], bounds: Box): boolean {
     row.every(({ text }) => countWords(text) <= 2 && !/\d\d/.test(text))
   );
 }
+
+/** The capital letter tells a control from the last word of a wrapped sentence. */
+const isControl = ({ text }: TextLine) =>
+  METADATA_LABELS.exactly.test(text) ||
+  (CONTROLS.exactly.test(text) && /^\p{Lu}/u.test(text));
 
 /** A button is a low panel with one centered line and wider margins than a bubble's. */
 const isButton = ({ panel, size, ...line }: TextLine, lines: TextLine[]) =>
@@ -90,7 +99,7 @@ export function analyzeLayout({
     line =>
       line.bottom <= (composer?.top ?? bounds.bottom) &&
       !isTabLabel(line, allLines, bounds) &&
-      !(CONTROLS.exactly.test(line.text) && /^\p{Lu}|^now$/u.test(line.text)),
+      !isControl(line),
   );
   const isChat = Boolean(composer) || hasBubbles(visibleLines, bounds);
   const [buttons, lines] = partition(

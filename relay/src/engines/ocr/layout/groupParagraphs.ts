@@ -3,6 +3,9 @@ import type { TextLine } from '../recognition/recognizeText';
 import { CONNECTIVES } from '../vocabulary/grammar';
 import { type Block, isStackedUnder } from './Block';
 
+/** The stroke width of fewer characters depends more on their shapes than on their weight. */
+const MIN_WEIGHT_SAMPLE_LENGTH = 6;
+
 const isSimilar = (a: number, b: number, minRatio: number) =>
   Math.min(a, b) / Math.max(a, b) >= minRatio;
 
@@ -11,11 +14,12 @@ const getCharacterWidth = (line: TextLine) => getWidth(line) / line.text.length;
 function hasSameStyle(a: TextLine, b: TextLine): boolean {
   // Without a capital or an ascender, the measured size is only the x-height.
   const hasFullHeight = [a, b].every(({ text }) =>
-    /[\p{Lu}\dbdfhikl]/u.test(text),
+    /[\p{Lu}\dbdfhkl]/u.test(text),
   );
   return (
     isSimilar(a.size, b.size, hasFullHeight ? 0.84 : 0.65) &&
-    isSimilar(a.strokeWidth, b.strokeWidth, 0.76) &&
+    (b.text.length < MIN_WEIGHT_SAMPLE_LENGTH ||
+      isSimilar(a.strokeWidth, b.strokeWidth, 0.76)) &&
     isSimilar(a.contrast, b.contrast, 0.8)
   );
 }
@@ -38,9 +42,10 @@ function continuesParagraph(
     line.marker &&
     line.marker !== previous.marker &&
     (previous.marker ?? line.marker.isEmptyCheckbox);
+  const isMidSentence = /^\p{Ll}/u.test(line.text);
   if (
     startsListItem ||
-    !isStackedUnder(line, previous, 1.2) ||
+    !isStackedUnder(line, previous, isMidSentence ? 1.6 : 1.2) ||
     !hasSameStyle(previous, line)
   )
     return false;
@@ -53,11 +58,13 @@ function continuesParagraph(
     getCharacterWidth(line) * (`${line.text} `.indexOf(' ') + 1);
   const isWrapped =
     previous.right + firstWordWidth > previous.panel.right - margin &&
-    getWidth(previous) > getWidth(previous.panel) / 2;
+    getWidth(previous) > getWidth(previous.panel) / 2 &&
+    !/\d ?[ap]m$|\d:\d\d$/i.test(previous.text) &&
+    !/^\p{L}+: /u.test(line.text);
   return (
     isWrapped ||
     line.size > 1.3 * bodySize ||
-    /^\p{Ll}/u.test(line.text) ||
+    isMidSentence ||
     previous.text.endsWith(',') ||
     CONNECTIVES.atEnd.test(previous.text)
   );

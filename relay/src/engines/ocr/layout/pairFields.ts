@@ -26,7 +26,8 @@ const findValueBelow: ValueFinder = (label, blocks) => {
   if (!value || row.some(({ text }) => AMOUNT.test(text))) return undefined;
   const isGrid =
     FIELD_LABELS.exactly.test(label.text) ||
-    /^[\p{Sc}#A-Z-]*\d[\dA-Z .,-]*$/u.test(value.text) ||
+    (row.length === 1 && /^[\p{Sc}#A-Z-]*\d[\dA-Z .,-]*$/u.test(value.text)) ||
+    /^\d\d?$/.test(value.text) ||
     row.filter(cell => findEmphasizedBlockBelow(cell, blocks)).length > 1;
   return isGrid ? value : undefined;
 };

@@ -1,13 +1,20 @@
 import path from 'node:path';
+import { meanBy } from 'es-toolkit';
 import {
   createScheduler,
   createWorker,
   OEM,
   PSM,
   type Scheduler,
-  type Word,
 } from 'tesseract.js';
+import type { Box } from '../geometry';
 import type { Language } from '../language';
+
+export interface RecognizedWord extends Box {
+  text: string;
+  /** The mean over its characters, in percent. */
+  confidence: number;
+}
 
 const MODEL_NAMES: Record<Language, string> = {
   en: 'eng',
@@ -28,6 +35,9 @@ async function startWorker(language: Language) {
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
     tessedit_do_invert: '0',
+    // Its noise filter drops whole words of tightly set bold type.
+    textord_noise_rejwords: '0',
+    textord_noise_rejrows: '0',
     user_defined_dpi: '200',
     debug_file: '/dev/null',
   });
@@ -47,7 +57,10 @@ export class TesseractPool {
     return scheduler;
   }
 
-  async recognizeWords(image: Buffer, language: Language): Promise<Word[]> {
+  async recognizeWords(
+    image: Buffer,
+    language: Language,
+  ): Promise<RecognizedWord[]> {
     const scheduler = await this.loadLanguage(language);
     const { data } = await scheduler.addJob(
       'recognize',
@@ -58,7 +71,16 @@ export class TesseractPool {
     return (data.blocks ?? [])
       .flatMap(block => block.paragraphs)
       .flatMap(paragraph => paragraph.lines)
-      .flatMap(line => line.words);
+      .flatMap(line => line.words)
+      .map(({ text, symbols, bbox }) => ({
+        text,
+        // A word's own confidence drops to 0 beside an uncertain space, even if every letter is clear.
+        confidence: meanBy(symbols, ({ confidence }) => confidence),
+        left: bbox.x0,
+        top: bbox.y0,
+        right: bbox.x1,
+        bottom: bbox.y1,
+      }));
   }
 
   async close(): Promise<void> {

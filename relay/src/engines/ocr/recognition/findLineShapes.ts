@@ -13,10 +13,14 @@ import { type Bitmap, type Component, findComponents } from './bitmap';
 import { findIconMarks, isEmptyCheckbox, isSquareShape } from './icons';
 import { type LineStyle, measureLine } from './measureLine';
 
+interface Marker extends Box {
+  isEmptyCheckbox: boolean;
+}
+
 /** One line of text, before its characters are recognized. */
 export interface LineShape extends Box, LineStyle {
-  /** The icon, bullet or checkbox directly to the left. */
-  marker?: Box & { isEmptyCheckbox: boolean };
+  /** The icon, bullet or checkbox directly to the left, or else a checkbox to the right. */
+  marker?: Marker;
 }
 
 interface Chain {
@@ -29,6 +33,9 @@ const MIN_INK = 36;
 const MIN_GLYPH_HEIGHT = 7;
 const MIN_ICON_HEIGHT = 26;
 const MAX_GLYPH_HEIGHT = 220;
+/** Shapes with thicker strokes for their size are parts of a picture. */
+const MAX_STROKE_RATIO = 0.38;
+const MAX_SUFFIX_MARK_COUNT = 10;
 /** Bounds the work on textures and noise. A dense page of text has about 4,000 marks. */
 const MAX_MARK_COUNT = 12_000;
 const MAX_LINE_COUNT = 200;
@@ -72,7 +79,7 @@ function continuesChain({ box, marks }: Chain, mark: Box): boolean {
 
   const isPunctuation = markHeight < 0.42 * lineHeight;
   return isPunctuation
-    ? gap < 0.7 * lineHeight
+    ? gap < 0.85 * lineHeight
     : isSameRow(box, mark) && gap < 1.3 * markHeight;
 }
 
@@ -89,6 +96,36 @@ function chainMarks(marks: readonly Component[]): Chain[] {
     }
   }
   return chains;
+}
+
+/** Measures a line, and splits off a smaller and fainter suffix, such as the time of a message. */
+function measureParts(marks: Component[], ink: Bitmap) {
+  const line = measureLine(marks, ink);
+  for (
+    let index = Math.max(2, marks.length - MAX_SUFFIX_MARK_COUNT);
+    index < marks.length - 1;
+    index++
+  ) {
+    const [head, tail] = [marks.slice(0, index), marks.slice(index)];
+    if (getGapX(uniteBoxes(head), uniteBoxes(tail)) < 0.3 * line.size) continue;
+    const suffix = measureLine(tail, ink);
+    if (suffix.size < 0.87 * line.size && suffix.contrast < 0.8 * line.contrast)
+      return [measureLine(head, ink), suffix];
+  }
+  return [line];
+}
+
+function findMarker(
+  line: Box & LineStyle,
+  markers: Marker[],
+): Marker | undefined {
+  const row = markers.filter(marker => getGapY(marker, line) < 0);
+  return (
+    row.findLast(
+      marker =>
+        marker.right <= line.left && getGapX(marker, line) < 3.5 * line.size,
+    ) ?? row.find(marker => marker.isEmptyCheckbox && marker.left > line.right)
+  );
 }
 
 /** Finds the lines of text in reading order, without the icons and emoji at their ends. */
@@ -115,23 +152,15 @@ export function findLineShapes(ink: Bitmap): LineShape[] {
     isEmptyCheckbox: isEmptyCheckbox(marks),
   }));
   return lines
-    .map(marks => measureLine(marks, ink))
+    .flatMap(marks => measureParts(marks, ink))
+    .filter(line => line.strokeWidth < MAX_STROKE_RATIO * line.size)
     .filter(
       (line, _, all) =>
         ![...markers, ...all].some(
           other => other !== line && containsBox(other, line),
         ),
     )
-    .map(line => ({
-      ...line,
-      marker: markers.findLast(
-        marker =>
-          marker.right <= line.left &&
-          getGapX(marker, line) < 3.5 * line.size &&
-          getGapY(marker, line) < 0,
-      ),
-    }))
-
+    .map(line => ({ ...line, marker: findMarker(line, markers) }))
     .sort((a, b) => (isSameRow(a, b) ? a.left - b.left : a.top - b.top))
     .slice(0, MAX_LINE_COUNT);
 }

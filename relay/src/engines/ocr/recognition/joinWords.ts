@@ -1,20 +1,23 @@
 import { dropRightWhile, dropWhile, sumBy } from 'es-toolkit';
 
-export interface RecognizedWord {
-  text: string;
-  /** From 0 to 100. */
-  confidence: number;
-}
+import type { RecognizedWord } from './TesseractPool';
 
-const MIN_CONFIDENCE = 50;
-const HIGH_CONFIDENCE = 80;
+// Clear type scores 98 to 100, and an icon or a picture that is read as letters 85 to 97.
+const MIN_CONFIDENCE = 96.5;
+const MIN_SHORT_TEXT_CONFIDENCE = 98.3;
+const MIN_CODE_CONFIDENCE = 92;
 
 /** Tesseract's systematic confusions in sans-serif type. */
 const CORRECTIONS: [RegExp, string][] = [
   [/[‘’]/g, "'"],
   [/(?<=^| )[|l](?= \p{Ll}|'(?:m|ll|ve|d)\b)/gu, 'I'],
   [/(?<=^| )[ij](?=\p{Lu}\p{Ll}[^!.]*!)/gu, '¡'],
-  [/\bEI\b/g, 'El'],
+  [/ ?\|$|^\| /g, ''],
+  [/(?<=\bE)I\b|(?<=\b[A-Z])I(?=[a-z]{2})/g, 'l'],
+  [/\bS(?=pm\b)/g, '5'],
+  [/(?<=\b[a-zA-Z][a-z]+[aou])B(?=e\b)/g, 'ß'],
+  [/(?<=[a-z] \d\d?,)(?=\d{4})/g, ' '],
+  [/(?<=\b\d+)(?=[A-Z][a-z]{2})|(?<=\b[A-Z][a-z]{2,})(?=\d\d?\b)/g, ' '],
   [/\(@(?=\w)/g, '@'],
   [/^(\d+) ?x (?=\p{L})/u, '$1 × '],
   [/(?<=^1| 1)(?=to\b|[a-z]{3})/g, ' '],
@@ -24,10 +27,11 @@ const CORRECTIONS: [RegExp, string][] = [
 ];
 
 const isIconReading = ({ text, confidence }: RecognizedWord) =>
-  !/[\p{L}\d\p{Sc}&?!]/u.test(text) ||
+  !/[\p{L}\d\p{Sc}&?!|]/u.test(text) ||
   /[©®™<>{}\\~^¢]/.test(text) ||
-  (text.length <= 2 && confidence < 60 && !/\d|^[ap]m$/i.test(text)) ||
-  (text.length <= 5 && confidence < 5);
+  (text.length <= 3 &&
+    confidence < MIN_CONFIDENCE &&
+    !/\d|^[A-Z]{3}|^[ap]m$|^[AP]M$/.test(text));
 
 /** Joins the words of one line. Returns '' where they are more likely a graphic than text. */
 export function joinWords(allWords: readonly RecognizedWord[]): string {
@@ -39,17 +43,16 @@ export function joinWords(allWords: readonly RecognizedWord[]): string {
   const meanConfidence =
     sumBy(words, word => word.confidence * word.text.length) /
     sumBy(words, word => word.text.length);
-  const isText =
-    text.length > 3 || /^\p{L}\d+$/u.test(text)
-      ? meanConfidence >= (/\d/.test(text) ? 0.8 : 1) * MIN_CONFIDENCE ||
-        words.some(
-          word => word.text.length > 3 && word.confidence >= HIGH_CONFIDENCE,
-        )
-      : meanConfidence >= HIGH_CONFIDENCE &&
-        /\d|^\p{Lu}\p{L}|^\p{Ll}{2}/u.test(text);
+  const isShort = text.length <= 3 && !/\d|^[A-Z]{3}/.test(text);
+  const isText = isShort
+    ? meanConfidence >= MIN_SHORT_TEXT_CONFIDENCE && !/^\p{Ll}$/u.test(text)
+    : meanConfidence >= MIN_CONFIDENCE;
+  // Capital and small letters of one shape, as in the gate "C7", split the confidence between them.
+  if (/^[cosuvwxz]\d+$/i.test(text) && meanConfidence >= MIN_CODE_CONFIDENCE)
+    return text.toUpperCase();
   if (!isText) return '';
   return CORRECTIONS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    /^\p{L}\d+$/u.test(text) ? text.toUpperCase() : text,
+    text,
   );
 }

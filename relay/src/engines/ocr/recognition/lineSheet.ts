@@ -2,8 +2,8 @@ import { type Box, getCenterY, getHeight, getWidth } from '../geometry';
 import type { Bitmap } from './bitmap';
 import type { LineShape } from './findLineShapes';
 
-const ROW_HEIGHT = 48;
-const TEXT_SIZE = 22;
+const ROW_HEIGHT = 52;
+const TEXT_SIZE = 24;
 const MARGIN = 8;
 /** Includes the accents and antialiasing just outside a line's box. */
 const PADDING = 4;
@@ -63,11 +63,8 @@ export function renderLineSheet(
 /** Converts a box on the sheet of `lines` to its line and its position in the image. */
 export function locateSheetBox(box: Box, lines: readonly LineShape[]) {
   const line = lines[Math.floor(getCenterY(box) / ROW_HEIGHT)];
-  if (!line) return null;
-  const scale = getScale(line);
   return {
     line,
-    left: line.left + (box.left - MARGIN) / scale,
-    height: getHeight(box) / scale,
+    left: line ? line.left + (box.left - MARGIN) / getScale(line) : 0,
   };
 }

@@ -21,6 +21,8 @@ export interface LineStyle {
   separators: Box[];
 }
 
+const MAX_STRIKE_THICKNESS = 5;
+
 const getQuantile = (values: number[], fraction: number) =>
   Uint32Array.from(values).sort()[Math.floor(fraction * (values.length - 1))] ??
   0;
@@ -55,15 +57,16 @@ export function measureLine(marks: Component[], ink: Bitmap): Box & LineStyle {
   const isAtMidHeight = (part: Box) =>
     Math.abs(getCenterY(part) - box.top - 0.57 * size) < 0.2 * size;
 
+  const longRuns = runs.filter(
+    run => getWidth(run) > Math.max(2.5 * size, 0.4 * getWidth(box)),
+  );
+
   return {
     ...box,
     ...measureStrokes(runs, ink),
     size,
-    isStruckThrough: runs.some(
-      run =>
-        getWidth(run) > Math.max(2.5 * size, 0.4 * getWidth(box)) &&
-        isAtMidHeight(run),
-    ),
+    isStruckThrough:
+      longRuns.length <= MAX_STRIKE_THICKNESS && longRuns.some(isAtMidHeight),
     separators: marks.filter(
       mark =>
         getHeight(mark) < 0.45 * size &&

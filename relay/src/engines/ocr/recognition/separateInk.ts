@@ -22,10 +22,12 @@ function createFlatMask({ pixels, width, height }: Bitmap): Bitmap {
   return { pixels: mask, width, height };
 }
 
+/** A small panel is wide, has rows that its text interrupts, and a margin that it does not. */
 const isPanel = (region: Component) =>
   region.area >= MIN_LARGE_PANEL_AREA ||
   (getHeight(region) >= MIN_PANEL_HEIGHT &&
     getAspectRatio(region) >= 1.5 &&
+    region.runs.length > 1.4 * getHeight(region) &&
     region.runs.some(run => getWidth(run) >= 0.7 * getWidth(region)));
 
 /**

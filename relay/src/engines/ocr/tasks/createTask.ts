@@ -1,8 +1,10 @@
 import { upperFirst } from 'es-toolkit';
 import type { EngineTask } from '../../engineOutput';
+import { pinYear } from '../dates/findDateMentions';
 import { formatSchedule } from '../dates/formatSchedule';
 import type { Page, Passage } from '../interpretation/Page';
-import { trimPhrase, trimPunctuation } from '../text';
+import { SOURCE_SEPARATOR, trimPhrase, trimPunctuation } from '../text';
+import { OVERDUE_CUES } from '../vocabulary/tasks';
 
 /** Creates a task that is due at the first day and time in `sources`. */
 export function createTask(
@@ -10,8 +12,12 @@ export function createTask(
   sources: Pick<Passage, 'text' | 'mentions'>[],
   { conventions }: Page,
 ): EngineTask {
-  const sourceText = sources.map(source => source.text).join(' … ');
-  const mentions = sources.flatMap(source => source.mentions);
+  const sourceText = sources.map(source => source.text).join(SOURCE_SEPARATOR);
+  const mentions = sources.flatMap(source =>
+    OVERDUE_CUES.anywhere.test(source.text)
+      ? source.mentions.map(pinYear)
+      : source.mentions,
+  );
   const day = mentions.find(mention => mention.day)?.day;
   const time = mentions.find(mention => mention.time)?.time;
   const schedule =

@@ -1,9 +1,14 @@
 import { takeWhile } from 'es-toolkit';
 import { getGapY } from '../geometry';
+import { classifyPage, type Topic } from '../interpretation/classifyPage';
 import { isDateOnly, type Page, type Passage } from '../interpretation/Page';
 import { getProminence } from '../layout/Block';
-import { countWords } from '../text';
-import { COMPLETED_HEADINGS, TASK_LIST_HEADINGS } from '../vocabulary/tasks';
+import { countWords, isSentence } from '../text';
+import {
+  COMPLETED_HEADINGS,
+  TASK_LIST_HEADINGS,
+  TASK_VERBS,
+} from '../vocabulary/tasks';
 
 interface ListItem {
   item: Passage;
@@ -12,6 +17,8 @@ interface ListItem {
   /** The day that heads the item's section, if there is one. */
   dayHeadings: Passage[];
 }
+
+const TASK_LIST_TOPICS: Topic[] = ['reminder', 'note', 'event', 'travel'];
 
 const findCheckboxItems = (passages: Passage[]) =>
   passages.filter(
@@ -41,8 +48,27 @@ function findHeadedItems(passages: Passage[]): Passage[] {
   );
 }
 
+/** Finds the lines of a note that consists mostly of short instructions. */
+function findImperativeItems(passages: Passage[]): Passage[] {
+  const items = passages.filter(
+    ({ text }) =>
+      TASK_VERBS.atStart.test(text) &&
+      countWords(text) > 1 &&
+      !isSentence(text),
+  );
+  return items.length >= Math.max(3, passages.length / 2) ? items : [];
+}
+
+/** The empty circles of a checkout or a settings page are radio buttons, and a lone box is a consent. */
+function isTaskList(page: Page, topic: Topic, taskCount: number): boolean {
+  if (topic === 'other' || (taskCount === 1 && topic !== 'reminder'))
+    return false;
+  return TASK_LIST_TOPICS.includes(classifyPage(page, { taskCount }));
+}
+
 /** Finds the open items of a checklist or a task list. */
-export function findListItems({ passages }: Page): ListItem[] {
+export function findListItems(page: Page, topic: Topic): ListItem[] {
+  const { passages } = page;
   const firstCheckboxTop =
     passages.find(({ block }) => block.marker?.isEmptyCheckbox)?.block.top ?? 0;
   const open = takeWhile(
@@ -53,9 +79,14 @@ export function findListItems({ passages }: Page): ListItem[] {
   const worded = open.filter(
     passage => countWords(passage.text) > 0 && !isDateOnly(passage),
   );
-  const checkboxItems = findCheckboxItems(worded);
   const items =
-    checkboxItems.length > 0 ? checkboxItems : findHeadedItems(worded);
+    [
+      findCheckboxItems(worded),
+      findHeadedItems(worded),
+      findImperativeItems(worded),
+    ].find(({ length }) => length > 0) ?? [];
+  if (!isTaskList(page, topic, items.length)) return [];
+
   const dates = open.filter(
     passage => passage.mentions.length > 0 && !items.includes(passage),
   );
@@ -68,17 +99,19 @@ export function findListItems({ passages }: Page): ListItem[] {
         date.block.left > block.left - block.size &&
         getGapY(date.block, block) < 1.6 * block.size,
     );
-    const dayHeading = dates.findLast(
-      date =>
-        isDateOnly(date) &&
-        date.block.bottom < block.top &&
-        date.block.left < block.left - block.size,
+    const heading = open.findLast(
+      other =>
+        other.block.bottom < block.top &&
+        other.block.left < block.left - block.size,
     );
+    const isDayHeading =
+      heading &&
+      isDateOnly(heading) &&
+      !heading.mentions.some(({ time }) => time);
     return {
       item,
       dates: ownDates,
-      dayHeadings:
-        dayHeading && !dayHeading.mentions[0]?.time ? [dayHeading] : [],
+      dayHeadings: isDayHeading ? [heading] : [],
     };
   });
 }

@@ -1,5 +1,5 @@
-import type { Category } from '@snapsprig/contract';
 import type { EngineEvent, EngineTask } from '../../engineOutput';
+import type { Topic } from '../interpretation/classifyPage';
 import type { Page, Passage } from '../interpretation/Page';
 import { countWords, trimPhrase, trimPunctuation } from '../text';
 import { CONNECTIVES, COPULAS } from '../vocabulary/grammar';
@@ -24,7 +24,7 @@ const OWNED_OBJECT = new RegExp(
 );
 
 /** Elsewhere, an imperative without a deadline is an advertisement, a setting or a step of a recipe. */
-const INSTRUCTION_TOPICS: Category[] = ['event', 'travel', 'reminder', 'chat'];
+const INSTRUCTION_TOPICS: Topic[] = ['event', 'travel', 'reminder', 'chat'];
 
 /** Finds what the page is about, such as the "electricity bill" of "Your electricity bill". */
 function findObject({ blocks }: Page): string | undefined {
@@ -94,12 +94,19 @@ export function findProseTasks(
     topic,
     heading,
     events,
-  }: { topic: Category; heading?: string; events: EngineEvent[] },
+  }: { topic: Topic; heading?: string; events: EngineEvent[] },
 ): EngineTask[] {
   return passages.flatMap(passage => {
     if (NON_TASK_CUES.anywhere.test(passage.text)) return [];
     const wording = getTaskWording(passage);
-    const hasDeadline = Boolean(findDeadline(passage));
+    const isEventSource = events.some(({ sourceText }) =>
+      sourceText?.includes(passage.text),
+    );
+    const hasDeadline =
+      Boolean(findDeadline(passage)) ||
+      (page.isChat &&
+        !isEventSource &&
+        passage.mentions.some(({ day }) => day));
     const acceptsInstruction =
       hasDeadline ||
       (!passage.block.field &&

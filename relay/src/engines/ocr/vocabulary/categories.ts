@@ -56,6 +56,7 @@ export const CATEGORY_TERMS = [
     'other',
     defineTerms(`forecast, weather, cloudy, sunny, rain, humidity, wind, feels like, sunrise, sunset, settings, brightness,
     bluetooth, wi-fi, ringtone, appearance, theme, notifications, alarms?, likes, followers,
+    recents, missed calls?, voicemail, battery, showers, sort (by|order), language, preferences,
     wetter, bewölkt, einstellungen,
     pronóstico, nublado, ajustes,
     météo, nuageux, réglages, paramètres`),

@@ -29,3 +29,13 @@ export const NON_EVENT_CUES =
 /** Case-sensitive, since chrono-node reads any word after a time ("7pm get") as a zone. */
 export const TIME_ZONE =
   /\b(?:[ECMP][SD]?T|UTC|GMT|BST|[CEW]ES?T|MES?Z|IST|JST|KST|SGT|HKT|A[ECW][SD]T|NZ[SD]T|AK[SD]T|HST)\b/;
+
+export const VAGUE_DATES = /\b(?:now|weekend|weekday)\b/gi;
+
+/** Ordinary words that spell a weekday or a month ("I sat down"), unless a number is beside them. */
+export const DATE_HOMOGRAPHS =
+  /\b(?:sat|sun|wed|may|so|do|mit|mar|mer)\b(?!\.?,? (?:at )?\d)(?<!\d(?:th)? \w+)/g;
+
+/** The old date of "moved from Monday to Tuesday", which chrono-node reads as a range. */
+export const SUPERSEDED_DATES =
+  /from(?<=(?:moved|rescheduled|changed|pushed|postponed) .*) .+?(?= to )/gi;

@@ -7,9 +7,12 @@ export function defineTerms(list: string) {
     .split(',')
     .map(term => term.trim())
     .sort((a, b) => b.length - a.length);
-  const source = String.raw`(?<![\p{L}\d])(?:${terms.join('|')})(?![\p{L}\d])`;
+  const alternatives = `(?:${terms.join('|')})`;
+  const source = String.raw`(?<![\p{L}\d])${alternatives}(?![\p{L}\d])`;
   const everywhere = new RegExp(source, 'giu');
   return {
+    alternatives,
+    /** `alternatives` between word boundaries. */
     source,
     anywhere: new RegExp(source, 'iu'),
     atStart: new RegExp(`^${source}`, 'iu'),

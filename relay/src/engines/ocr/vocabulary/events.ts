@@ -1,7 +1,7 @@
 import { defineTerms } from './defineTerms';
 
 export const EVENT_NOUNS =
-  defineTerms(`appointment, meeting, meetup, call, interview, review, stand-?up, sync, demo, presentation, session,
+  defineTerms(`appointment, appt, meeting, meetup, call, interview, review, stand-?up, sync, demo, presentation, session,
   class, lesson, lecture, exam, test, training, practice, rehearsal, workshop, webinar, seminar, conference, summit,
   breakfast, brunch, lunch, dinner, drinks, coffee, picnic, barbecue, bbq, party, birthday, wedding, ceremony, reunion,
   concert, gig, show, festival, fair, market, exhibition, screening, movie, film, game, match, quiz, race, hike, yoga, club,

@@ -23,3 +23,7 @@ export const CHARGE_LABELS =
 export const PAYMENT_METHODS = defineTerms(
   `paid (with|by), charged to, bezahlt mit, pagado con, payé par`,
 );
+
+export const SERVICE_NUMBERS = defineTerms(
+  `(flight|train|bus|flug|zug|vuelo|tren|vol) [a-z]?[a-z]?[a-z]? ?\\d+`,
+);

@@ -20,14 +20,14 @@ export const LANGUAGE_MARKERS = {
 export const CONNECTIVES =
   defineTerms(`a, an, the, your, our, my, his, her, their, this, next, and, or, of, to,
   at, on, in, by, for, from, with, before, until, is, are, be, will, has, have, been, due, no later than,
-  der, die, das, den, dem, eine?[nm]?, ihre?, [dm]eine?, unsere?, und, am, um, im, vom, bis, zu[mr]?, für, mit, ist, spätestens,
+  der, die, das, den, dem, eine?[nm]?, ihre?, [dm]eine?, unsere?, und, (?<!\\d )am, um, im, vom, bis, zu[mr]?, für, mit, ist, spätestens,
   el, la, los, las, una?, tu, su, mi, y, de, del, al, en, con, para, antes, hasta, es, será,
   le, les, une, votre, notre, ton, et, du, à, au, avec, pour, avant, d'ici, est, ce`);
 
 /** Words that start a clause or a greeting, and so are no part of an event's name. */
 export const CLAUSE_WORDS =
   defineTerms(`(i|we|you|he|she|it|they|that|there|let)('\\w+)?, us, me, hi, hey, hello, dear, ok, okay, yes,
-  no, so, but, if, what, when, how, about, can, could, shall, should, would, do, don't, forget, want, wanna, fancy, still,
+  no, so, but, if, what, when, how, about, can, could, shall, should, would, do, don't, forget, want, wanna, fancy, free, maybe, still,
   now, just, also, anyone, up, grab, get, got, join, attend, reminder, remember, starts?, begins?, takes?,
   moved, rescheduled, scheduled, booked, confirmed, set,
   ich, wir, du, sie, hallo, findet, beginnt, erinnerung, wurde,

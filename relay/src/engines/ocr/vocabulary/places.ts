@@ -15,7 +15,7 @@ export const DEPARTURE_POINTS = defineTerms(
 export const VENUE_NOUNS =
   defineTerms(`hall, room, office, studio, cent(er|re), theat(er|re), cinema, arena, stadium, auditorium, museum, gallery,
   library, school, campus, church, clinic, hospital, hotel, restaurant, caf[eé], bar, pub, club, gym, pool, park, gardens?,
-  playground, field, meadow, beach, barn, online,
+  playground, field, meadow, beach, barn, square, online,
   \\p{L}*halle, \\p{L}*saal, \\p{L}*raum, \\p{L}*praxis, büro, sala, teatro, restaurante, parque, clínica, oficina,
   salle, théâtre, parc, cabinet, bureau`);
 

@@ -42,6 +42,10 @@ export const DEADLINE_CUES = defineTerms(
   `due(?! to)( date)?, overdue, deadline, fällig, frist, vence, vencimiento, fecha límite, échéance, date limite`,
 );
 
+export const OVERDUE_CUES = defineTerms(
+  `overdue, (was|past) due, überfällig, vencid[oa], en retard`,
+);
+
 export const EXPIRY_CUES = defineTerms(`expires, will expire`);
 
 /** Deadlines that refer to the event under discussion. */
