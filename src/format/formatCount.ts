@@ -5,10 +5,6 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function formatQuota(count: number): string {
-  return `${count === 0 ? 'no free extractions' : formatCount(count, 'free extraction')} left`;
-}
-
 /** Joins the parts that are present. */
 export function joinParts(
   parts: readonly (string | false | null | undefined)[],

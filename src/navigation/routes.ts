@@ -3,10 +3,12 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Category } from '@snapsprig/contract';
 import type { PhotoAsset } from '../domain/photoAsset';
 
 export type TabParamList = {
-  Library: undefined;
+  /** A `category` of null shows every screenshot. */
+  Library: { category: Category | null } | undefined;
   Review: undefined;
   Tasks: undefined;
   Settings: undefined;
@@ -27,7 +29,7 @@ export type StackScreenProps<Name extends keyof StackParamList> =
   NativeStackScreenProps<StackParamList, Name>;
 
 export const returnToLibrary = () =>
-  StackActions.popTo('Tabs', { screen: 'Library' });
+  StackActions.popTo('Tabs', { screen: 'Library', params: { category: null } });
 
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation types `useNavigation` through this declaration. */
 declare global {

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -13,6 +14,7 @@ import {
 } from 'react-native-zoom-toolkit';
 import type { Screenshot } from '../../domain/screenshot';
 import { useServices } from '../../hooks/useServices';
+import { EmptyState } from '../EmptyState/EmptyState';
 import { IconButton } from '../IconButton/IconButton';
 import { Column, Row } from '../Layout/Layout';
 import { useOverlay } from '../Overlay/OverlayLayer';
@@ -36,20 +38,19 @@ function ImageViewer({
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const zoomRef = useRef<ResumableZoomRefType>(null);
-  const [isOriginalUnavailable, setIsOriginalUnavailable] = useState(
-    screenshot.removedFromPhotos,
-  );
+  const [failureCount, setFailureCount] = useState(0);
   const visibility = useOverlay({
     title: screenshot.title,
     onDismiss: onClose,
   });
 
-  const storedPath =
-    screenshot.archivedImage ??
-    (isOriginalUnavailable ? screenshot.thumbnail : null);
-  const uri = storedPath
-    ? imageStore.resolveUri(storedPath)
-    : photoLibrary.resolveUri(screenshot.assetId);
+  const { archivedImage, assetId, removedFromPhotos, thumbnail } = screenshot;
+  const urisByQuality = [
+    archivedImage && imageStore.resolveUri(archivedImage),
+    !removedFromPhotos && photoLibrary.resolveUri(assetId),
+    thumbnail && imageStore.resolveUri(thumbnail),
+  ].filter(candidate => typeof candidate === 'string');
+  const uri = urisByQuality[failureCount];
   const size = fitContainer(screenshot.width / screenshot.height || 1, {
     width: window.width,
     height: window.height - insets.top - insets.bottom - TOOLBAR_HEIGHT,
@@ -87,21 +88,30 @@ function ImageViewer({
         />
       </Row>
       <View style={styles.canvas}>
-        <ResumableZoom
-          ref={zoomRef}
-          extendGestures
-          maxScale={(MAX_ZOOM * window.width) / size.width}
-        >
-          <Image
-            source={{ uri }}
-            accessibilityLabel="Full screenshot"
-            cachePolicy="memory"
-            allowDownscaling={false}
-            onError={() => setIsOriginalUnavailable(true)}
-            draggable={false}
-            style={size}
+        {uri === undefined ? (
+          <EmptyState
+            icon={ImageOff}
+            tone="plain"
+            title="This image can't be shown"
+            message="It is damaged, or no longer in Photos."
           />
-        </ResumableZoom>
+        ) : (
+          <ResumableZoom
+            ref={zoomRef}
+            extendGestures
+            maxScale={(MAX_ZOOM * window.width) / size.width}
+          >
+            <Image
+              source={{ uri }}
+              accessibilityLabel="Full screenshot"
+              cachePolicy="memory"
+              allowDownscaling={false}
+              onError={() => setFailureCount(failureCount + 1)}
+              draggable={false}
+              style={size}
+            />
+          </ResumableZoom>
+        )}
       </View>
     </Animated.View>
   );

@@ -1,9 +1,9 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { formatCount, formatQuota } from '../../format/formatCount';
+import { formatCount } from '../../format/formatCount';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAvailableQuota } from '../../hooks/useAvailableQuota';
 import { useProcessAssets } from '../../hooks/useProcessAssets';
 import { useRunThunk } from '../../hooks/useRunThunk';
-import { selectAvailableQuota } from '../../store/queue/queueSelectors';
 import { selectSkippedAssets } from '../../store/sync/autoSync';
 import { ignoreAssets } from '../../store/sync/ignoreAssets';
 import { Notice } from '../Notice/Notice';
@@ -13,7 +13,7 @@ export function SkippedNotice() {
   const runThunk = useRunThunk();
   const processAssets = useProcessAssets();
   const skippedAssets = useAppSelector(selectSkippedAssets);
-  const availableQuota = useAppSelector(selectAvailableQuota);
+  const { availableQuota, quotaText } = useAvailableQuota();
   const canProcess = availableQuota >= skippedAssets.length;
   if (skippedAssets.length === 0) return null;
 
@@ -23,7 +23,7 @@ export function SkippedNotice() {
       message={
         canProcess
           ? 'You had no extractions left then. You do now.'
-          : `You have ${formatQuota(availableQuota)}.`
+          : `You have ${quotaText}.`
       }
       icon={RefreshCw}
       tone={canProcess ? 'positive' : 'warning'}

@@ -10,7 +10,7 @@ import { Icon } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import type { ToastContent } from './showToast';
+import { hideToast, type ToastContent } from './showToast';
 import { useStyles } from './ToastHost.styles';
 
 const ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
@@ -40,7 +40,7 @@ function ToastView({ kind = 'success', message, action }: ToastContent) {
         <Touchable
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         >

@@ -1,6 +1,7 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { Category } from '@snapsprig/contract';
 import Images from 'lucide-react-native/icons/images';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { TabHeader } from '../../components/Header/TabHeader';
 import { List } from '../../components/List/List';
@@ -13,6 +14,7 @@ import { hasResult, type Screenshot } from '../../domain/screenshot';
 import { formatDate } from '../../format/formatDates';
 import { useAddScreenshotsAction } from '../../hooks/useAddScreenshotsAction';
 import { useAppSelector, useNow } from '../../hooks/useAppSelector';
+import type { TabParamList } from '../../navigation/routes';
 import { selectScreenshots } from '../../store/library/librarySlice';
 import { CATEGORY_APPEARANCE } from '../../theme/categoryAppearance';
 import { CategoryFilter } from './components/CategoryFilter';
@@ -24,13 +26,20 @@ const renderRow = ({ item }: { item: Screenshot }) => (
   <ScreenshotRow screenshot={item} />
 );
 
-export function LibraryScreen() {
+export function LibraryScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Library'>) {
   const now = useNow();
   const addAction = useAddScreenshotsAction();
   const screenshots = useAppSelector(selectScreenshots);
-  const [category, setCategory] = useState<Category | null>(null);
   const isEmpty = screenshots.length === 0;
-  if (isEmpty && category !== null) setCategory(null);
+  const category = isEmpty ? null : (route.params?.category ?? null);
+  const setCategory = useCallback(
+    (nextCategory: Category | null) =>
+      navigation.setParams({ category: nextCategory }),
+    [navigation],
+  );
 
   const visibleScreenshots = useMemo(
     () =>

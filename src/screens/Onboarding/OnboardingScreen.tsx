@@ -11,12 +11,16 @@ import { useServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../navigation/routes';
 import { requestPermission } from '../../store/device/deviceThunks';
 import { saveSettings } from '../../store/settings/saveSettings';
+import { useTextLayout } from '../../theme/useTextLayout';
 import {
   ExtractionIllustration,
   PrivacyIllustration,
   ReviewIllustration,
 } from './components/Illustrations';
 import { useStyles } from './OnboardingScreen.styles';
+
+/** In a shorter window, an illustration would push the privacy note out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 620;
 
 const getPanels = (modelProviderName: string) => [
   {
@@ -41,7 +45,9 @@ export function OnboardingScreen({
 }: StackScreenProps<'Onboarding'>) {
   const styles = useStyles();
   const runThunk = useRunThunk();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const hasIllustrations =
+    height / useTextLayout().fontScale >= MIN_ILLUSTRATED_HEIGHT;
   const panels = getPanels(useServices().legalInfo.modelProviderName);
   const pagerRef = useRef<ScrollView>(null);
   const [panelIndex, setPanelIndex] = useState(0);
@@ -123,9 +129,11 @@ export function OnboardingScreen({
             contentContainerStyle={styles.panel}
           >
             {index === lastIndex && isAccessRestricted && <PhotoAccessNotice />}
-            <View aria-hidden style={styles.illustration}>
-              {illustration}
-            </View>
+            {hasIllustrations && (
+              <View aria-hidden style={styles.illustration}>
+                {illustration}
+              </View>
+            )}
             <View style={styles.copy}>
               <Text role="heading" variant="title" style={styles.title}>
                 {title}

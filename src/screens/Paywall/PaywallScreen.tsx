@@ -6,6 +6,7 @@ import { LegalLinks } from '../../components/LegalLinks/LegalLinks';
 import { Notice } from '../../components/Notice/Notice';
 import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
+import { hideToast } from '../../components/Toast/showToast';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRunThunk } from '../../hooks/useRunThunk';
 import { useServices } from '../../hooks/useServices';
@@ -42,7 +43,8 @@ export function PaywallScreen({
 
   // Pro can arrive by purchase, by restore, or by the approval of a pending purchase.
   useEffect(() => {
-    if (!isPro) return;
+    // A toast about a failed purchase would cover the controls of the previous screen.
+    if (!isPro) return navigation.addListener('beforeRemove', hideToast);
     if (pendingAssets) void runThunk(enqueueAssets(pendingAssets));
     const completesPicker =
       pendingAssets && navigation.getState().routes.at(-2)?.name === 'Picker';
@@ -108,7 +110,7 @@ export function PaywallScreen({
       footer={
         product && (
           <Button
-            label={`Buy ${PERIOD_LABELS[product.period].toLowerCase()}`}
+            label={`Buy ${PERIOD_LABELS[product.period].toLowerCase()} for ${product.displayPrice}`}
             isLarge
             isBusy={isBusy}
             onPress={() => runTransaction(buyPro(product.productId))}

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import { Screen } from '../../components/Screen/Screen';
 import { useRunThunk } from '../../hooks/useRunThunk';
 import { useServices } from '../../hooks/useServices';
+import { returnToLibrary } from '../../navigation/routes';
 import { AutomationCard } from './components/AutomationCard';
 import { confirmDeleteAll } from './components/DeleteAllDialog';
 import { DestinationRow } from './components/DestinationRow';
@@ -22,7 +23,7 @@ export function SettingsScreen() {
 
   const deleteAll = async () => {
     if (await runThunk(confirmDeleteAll()))
-      navigation.navigate('Tabs', { screen: 'Library' });
+      navigation.dispatch(returnToLibrary());
   };
 
   return (

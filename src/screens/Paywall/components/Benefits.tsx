@@ -5,32 +5,35 @@ import { BrandMark } from '../../../components/BrandMark/BrandMark';
 import { Column } from '../../../components/Layout/Layout';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import { Text } from '../../../components/Text/Text';
-import { formatCount, formatQuota } from '../../../format/formatCount';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectAvailableQuota } from '../../../store/queue/queueSelectors';
+import { formatCount } from '../../../format/formatCount';
+import { useAvailableQuota } from '../../../hooks/useAvailableQuota';
+import { useTextLayout } from '../../../theme/useTextLayout';
 import { useStyles } from '../PaywallScreen.styles';
-
-function formatReason(availableQuota: number, requestedCount?: number): string {
-  if (availableQuota === Infinity) return 'You have Pro.';
-  const picked =
-    requestedCount === undefined
-      ? ''
-      : `picked ${formatCount(requestedCount, 'screenshot')} and `;
-  return `You ${picked}have ${formatQuota(availableQuota)}.`;
-}
 
 export function Benefits({ requestedCount }: { requestedCount?: number }) {
   const styles = useStyles();
-  const availableQuota = useAppSelector(selectAvailableQuota);
+  const { availableQuota, quotaText } = useAvailableQuota();
+  const { isCompact } = useTextLayout();
+  const request =
+    requestedCount === undefined
+      ? ''
+      : `picked ${formatCount(requestedCount, 'screenshot')} and `;
   return (
     <>
       <Column gap={6} align="center" style={styles.hero}>
         <BrandMark size={56} />
-        <Text role="heading" variant="title" color="onTint" isCentered>
+        <Text
+          role="heading"
+          variant={isCompact ? 'headline' : 'title'}
+          color="onTint"
+          isCentered
+        >
           Snapsprig Pro
         </Text>
         <Text color="onTint" isCentered>
-          {formatReason(availableQuota, requestedCount)}
+          {availableQuota === Infinity
+            ? 'You have Pro.'
+            : `You ${request}have ${quotaText}.`}
         </Text>
       </Column>
       <Column>

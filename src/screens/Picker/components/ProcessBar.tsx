@@ -3,11 +3,9 @@ import { Button } from '../../../components/Button/Button';
 import { Row } from '../../../components/Layout/Layout';
 import { Text } from '../../../components/Text/Text';
 import type { PhotoAsset } from '../../../domain/photoAsset';
-import { formatQuota } from '../../../format/formatCount';
-import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useAvailableQuota } from '../../../hooks/useAvailableQuota';
 import { useProcessAssets } from '../../../hooks/useProcessAssets';
 import { returnToLibrary } from '../../../navigation/routes';
-import { selectAvailableQuota } from '../../../store/queue/queueSelectors';
 
 interface ProcessBarProps {
   assets: readonly PhotoAsset[];
@@ -17,7 +15,7 @@ interface ProcessBarProps {
 export function ProcessBar({ assets, onDeselect }: ProcessBarProps) {
   const navigation = useNavigation();
   const processAssets = useProcessAssets();
-  const availableQuota = useAppSelector(selectAvailableQuota);
+  const { availableQuota, quotaText } = useAvailableQuota();
 
   const processSelection = async () => {
     if ((await processAssets(assets)) === 'queued')
@@ -28,9 +26,7 @@ export function ProcessBar({ assets, onDeselect }: ProcessBarProps) {
     <>
       {assets.length > availableQuota && (
         <Row wrap spread gap={0}>
-          <Text color="secondaryText">
-            You have {formatQuota(availableQuota)}.
-          </Text>
+          <Text color="secondaryText">You have {quotaText}.</Text>
           {availableQuota > 0 && (
             <Button
               label={`Keep first ${availableQuota}`}
