@@ -177,6 +177,22 @@ describe('Calendar conventions', () => {
     });
   });
 
+  test.each(['ar-EG', 'fa-IR', 'bn-BD', 'mr-IN', 'my-MM'])(
+    'Android reads dates in the digits of %s',
+    async locale => {
+      const { calendar, addEntry, events } = setUp(ANDROID);
+      const id = await addEntry(FLIGHT);
+      const localizeDigits = instant =>
+        instant.replace(/\d/g, digit => Number(digit).toLocaleString(locale));
+      Object.assign(events.get(id), {
+        startDate: localizeDigits(FLIGHT.start),
+        endDate: localizeDigits(FLIGHT.end),
+      });
+      expect(events.get(id).startDate).not.toMatch(/\d/);
+      expect(await calendar.getEntry(id)).toEqual({ ...FLIGHT, id });
+    },
+  );
+
   test('Android reads null columns as empty values', async () => {
     const { calendar, addEntry, events } = setUp(ANDROID);
     const id = await addEntry(FLIGHT);

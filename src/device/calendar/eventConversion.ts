@@ -14,6 +14,7 @@ import {
   toLocalDate,
   toTimestamp,
 } from '../../domain/dates';
+import { getDeviceTimeZone } from '../../domain/locale';
 import type { DevicePlatform } from '../DevicePlatform';
 
 // An all-day event runs from local midnight to 23:59:59 of its last day on iOS, and from UTC
@@ -28,6 +29,16 @@ type ReadableEvent = Omit<CalendarEventReadable, 'title'> & {
 };
 
 const SECOND_MS = 1000;
+
+/** Android's library formats an instant in the digits of the device locale. */
+function parseInstant(instant: string): number {
+  const asciiInstant = instant.replace(/[^ -~]/g, digit => {
+    // The code point of zero ends in 6 from Devanagari to Sinhala, and in 0 in the other scripts.
+    const zeroOffset = /[\u0966-\u0def]/.test(digit) ? 6 : 0;
+    return String((digit.charCodeAt(0) - zeroOffset) % 16);
+  });
+  return Date.parse(asciiInstant);
+}
 
 function toUtcDate(timestamp: number): string {
   return toInstant(timestamp).slice(0, 'YYYY-MM-DD'.length);
@@ -63,9 +74,7 @@ export function toWritableEvent(
         notes,
         alarms: [{ date: -alarmMinutesBefore }],
         // An event that was all-day has no zone of its own.
-        ...(!allDay && {
-          timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-        }),
+        ...(!allDay && { timeZone: getDeviceTimeZone() }),
       }
     : {
         ...event,
@@ -80,9 +89,9 @@ export function toCalendarEntry(
   { os }: DevicePlatform,
 ): CalendarEntry {
   const allDay = event.allDay ?? false;
-  const start = Date.parse(event.startDate);
+  const start = parseInstant(event.startDate);
   // Android gives a recurring event an empty `endDate` when it is read by id.
-  const end = Date.parse(event.endDate || event.startDate);
+  const end = parseInstant(event.endDate || event.startDate);
   const toDate = os === 'ios' ? toLocalDate : toUtcDate;
   const notes = os === 'ios' ? event.notes : event.description;
 
