@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement, useEffect } from 'react';
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { App } from './src/App';
 import { createDeviceServices } from './src/device/createDeviceServices';
@@ -10,8 +11,10 @@ import { runBackgroundSync } from './src/store/sync/runBackgroundSync';
 // The UI and the background task share one store, and therefore one queue.
 const store = createAppStore(createDeviceServices());
 
-const backgroundSync = registerBackgroundTask(BackgroundFetch, signal =>
-  store.dispatch(runBackgroundSync(signal)),
+const backgroundSync = registerBackgroundTask(
+  BackgroundFetch,
+  Platform.OS,
+  signal => store.dispatch(runBackgroundSync(signal)),
 );
 
 function Root() {

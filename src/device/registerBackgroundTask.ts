@@ -1,8 +1,12 @@
+import type { PlatformOSType } from 'react-native';
 import type BackgroundFetch from 'react-native-background-fetch';
 
 const MIN_INTERVAL_MINUTES = 15;
 
-/** Both platforms end a background task after about 30 seconds. */
+/**
+ * An iOS run and an Android headless run end after about 30 seconds. Android pauses timers while
+ * the activity is in the background, where the library's 60 second timeout ends the run.
+ */
 const TASK_TIMEOUT_MS = 25_000;
 
 export interface BackgroundTask {
@@ -13,12 +17,13 @@ export interface BackgroundTask {
   schedule(): void;
 }
 
-/** Call it while the entry file is evaluated, so that an Android headless launch finds the task. */
+/** Call it while the entry file is evaluated, so that a launch without UI finds the task. */
 export function registerBackgroundTask(
   backgroundFetch: Pick<
     typeof BackgroundFetch,
     'configure' | 'finish' | 'registerHeadlessTask' | 'NETWORK_TYPE_ANY'
   >,
+  os: PlatformOSType,
   runTask: (signal: AbortSignal) => Promise<void>,
 ): BackgroundTask {
   const controllerByTaskId = new Map<string, AbortController>();
@@ -51,23 +56,26 @@ export function registerBackgroundTask(
     else await startRun(taskId);
   });
 
-  return {
-    schedule() {
-      backgroundFetch
-        .configure(
-          {
-            minimumFetchInterval: MIN_INTERVAL_MINUTES,
-            requiredNetworkType: backgroundFetch.NETWORK_TYPE_ANY,
-            stopOnTerminate: false,
-            startOnBoot: true,
-            enableHeadless: true,
-          },
-          taskId => void startRun(taskId),
-          abortRun,
-        )
-        .catch(() => {
-          // iOS rejects when Background App Refresh is off. Foreground sync is unaffected.
-        });
-    },
-  };
+  function schedule() {
+    backgroundFetch
+      .configure(
+        {
+          minimumFetchInterval: MIN_INTERVAL_MINUTES,
+          requiredNetworkType: backgroundFetch.NETWORK_TYPE_ANY,
+          stopOnTerminate: false,
+          startOnBoot: true,
+          enableHeadless: true,
+        },
+        taskId => void startRun(taskId),
+        abortRun,
+      )
+      .catch(() => {
+        // iOS rejects when Background App Refresh is off. Foreground sync is unaffected.
+      });
+  }
+
+  // A background launch on iOS mounts no UI, and the library holds its run until it is configured.
+  if (os === 'ios') schedule();
+
+  return { schedule };
 }

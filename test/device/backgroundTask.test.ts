@@ -2,7 +2,7 @@ import { registerBackgroundTask } from '../../src/device/registerBackgroundTask'
 
 const TASK_ID = 'react-native-background-fetch';
 
-function setUp() {
+function setUp(os = 'android') {
   const library = {
     NETWORK_TYPE_ANY: 1,
     configure: jest.fn(async () => 2),
@@ -12,6 +12,7 @@ function setUp() {
   const runs = [];
   const task = registerBackgroundTask(
     library,
+    os,
     signal =>
       new Promise((resolve, reject) => runs.push({ signal, resolve, reject })),
   );
@@ -90,7 +91,16 @@ test('a failed task is finished too', async () => {
   expect(library.finish).toHaveBeenCalledWith(TASK_ID);
 });
 
-test('only schedule configures the library, and it tolerates a refusal', async () => {
+test('iOS runs the task in a launch that mounts no UI', async () => {
+  const { library, runs } = setUp('ios');
+  const [, onEvent] = library.configure.mock.lastCall;
+  onEvent(TASK_ID);
+  runs[0].resolve();
+  await jest.runAllTimersAsync();
+  expect(library.finish.mock.calls).toEqual([[TASK_ID]]);
+});
+
+test('on Android only schedule configures the library, and it tolerates a refusal', async () => {
   const { library, task } = setUp();
   expect(library.configure).not.toHaveBeenCalled();
 
