@@ -83,6 +83,13 @@ describe.each([
   });
 });
 
+test('Delete all works on a full disk', async () => {
+  const app = await TestApp.launch({ records: [createRecord(0)] });
+  app.process.failingCalls.add('keyValueStore.setString');
+  await app.runThunk(deleteAllData());
+  expect(getStoredKeys(app)).toEqual([]);
+});
+
 test('Delete all erases settings and quarantined values, and keeps the plan and the count', async () => {
   const app = await TestApp.launch({ isPro: true, freeUsed: 6 });
   app.device.storedValues.set('screenshot/damaged', 'Private text');

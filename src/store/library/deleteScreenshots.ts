@@ -45,21 +45,32 @@ export const deleteScreenshots =
     await dispatch(finishDeletion(ids));
   };
 
+const clearStorage =
+  (): AppThunk =>
+  (dispatch, _getState, { jobs, repository }) => {
+    repository.clearAll();
+    dispatch(storageCleared());
+    dispatch(stopJobs([...jobs.keys()]));
+  };
+
 /** Deletes every record, image and setting. Keeps `freeUsed` and the subscription. */
 export const deleteAllData =
   (): AsyncThunk =>
-  async (dispatch, getState, { imageStore, jobs, locks, repository }) => {
-    dispatch(saveSettings(DEFAULT_SETTINGS));
-    dispatch(
-      beginDeletion(selectScreenshots(getState()), { includesAllData: true }),
-    );
+  async (dispatch, getState, { imageStore, locks, repository }) => {
+    try {
+      dispatch(saveSettings(DEFAULT_SETTINGS));
+      dispatch(
+        beginDeletion(selectScreenshots(getState()), { includesAllData: true }),
+      );
+    } catch {
+      // A full disk refuses these writes, and must not keep the user from freeing it.
+      dispatch(clearStorage());
+    }
     await locks.images.runExclusive(async () => {
-      // `clearAll` comes last, because it also erases the pending deletion and the retained charge.
+      // The storage is cleared last, because it holds the pending deletion and the retained charge.
       await imageStore.clear().catch(rethrowAs('storage'));
       await dispatch(writeKeychain());
-      repository.clearAll();
-      dispatch(storageCleared());
-      dispatch(stopJobs([...jobs.keys()]));
+      dispatch(clearStorage());
       repository.retainCharge(selectFreeUsed(getState()));
     });
   };
