@@ -7,6 +7,7 @@ import {
   setReminder,
 } from '../../src/store/items/taskThunks';
 import { setCategory } from '../../src/store/library/saveScreenshots';
+import { markReviewed } from '../../src/store/review/reviewThunks';
 import { createRecord } from '../support/records';
 import { advanceTime, flushPromises } from './support/fakeTimers';
 import { createSuccess, TestApp } from './support/TestApp';
@@ -124,6 +125,16 @@ test('remembers the deletion of a task that a result dropped while its sheet was
   await app.processPhotos(0);
   await app.sendReply(createSuccess(reply));
   expect(app.records[0].tasks).toEqual([]);
+});
+
+test('leaves its new task in Review when an earlier decision is undone', async () => {
+  const { app, record } = await startReprocess({ tasks: [{ text: 'Pack' }] });
+  await app.runThunk(markReviewed([record]));
+  const undo = await app.runThunk(completeTask(record.tasks[0]));
+  await advanceTime(1000);
+  await app.sendReply(createSuccess({ tasks: [{ text: 'Buy euros' }] }));
+  await app.runThunk(undo);
+  expect(app.records[0].reviewedAt).toBeNull();
 });
 
 test('does not hide an open task behind a similar one that is done', async () => {

@@ -37,7 +37,7 @@ type ItemUpdate<Item> = (item: Item | null) => Item | null;
  * Changes one event or task, on the device first and then in its record. Every decision, edit and
  * undo is such a change. Changes run one at a time, so a double tap sees the result of the first.
  *
- * @param restored The position and review state to return to, when this change undoes another.
+ * @param restored The item's index and its record before the change that this one undoes.
  * @returns The inverse change, or null when `update` returned its argument.
  */
 export const changeItem =
@@ -45,7 +45,7 @@ export const changeItem =
     kind: ItemKind<Item>,
     { id, screenshotId }: ItemReference,
     update: ItemUpdate<Item>,
-    restored?: { index: number; reviewedAt: string | null },
+    restored?: { index: number; screenshot: Screenshot },
   ): AsyncThunk<Undo | null> =>
   (dispatch, getState, { clock, locks }) =>
     locks.items.runExclusive(async () => {
@@ -79,9 +79,14 @@ export const changeItem =
       ).finally(() => dispatch(invalidateTags(['Calendar'])));
       dispatch(
         updateScreenshot(screenshotId, current => {
+          // A result that arrived in between can have brought items to review.
+          const { reviewedAt } =
+            restored?.screenshot.processedAt === current.processedAt
+              ? restored.screenshot
+              : current;
           const next = {
             ...placeItem(current, synced),
-            reviewedAt: (restored ?? current).reviewedAt,
+            reviewedAt,
           };
           return {
             ...next,
@@ -95,6 +100,6 @@ export const changeItem =
       );
       return changeItem(kind, { id, screenshotId }, () => stored, {
         index,
-        reviewedAt: screenshot.reviewedAt,
+        screenshot,
       });
     });
