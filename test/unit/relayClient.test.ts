@@ -2,23 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { createRelayClient } from '../../src/services/createRelayClient';
-
-const REPLY = {
-  title: 'Flight to Lisbon',
-  category: 'travel',
-  summary: 'Booking confirmation',
-  keyPoints: ['Gate B12'],
-  events: [
-    {
-      title: 'TP 205',
-      start: '2025-06-03T09:40:00',
-      end: null,
-      allDay: false,
-      location: 'Gate B12',
-    },
-  ],
-  tasks: [{ text: 'Check in online', due: null }],
-};
+import { FLIGHT_OUTPUT } from '../relay/support/mockModel';
 
 const server = createServer();
 
@@ -60,7 +44,7 @@ async function getResult(statusCode: number, body: unknown, headers = {}) {
 
 test('posts the image, tier, capture time and locale, and no identifier', async () => {
   const { request, response, result, body } = await startUpload();
-  response.end(JSON.stringify(REPLY));
+  response.end(JSON.stringify(FLIGHT_OUTPUT));
   const form = await new Response(body, {
     headers: request.headers,
   }).formData();
@@ -75,17 +59,17 @@ test('posts the image, tier, capture time and locale, and no identifier', async 
   expect(await form.get('image').text()).toBe('JPEG bytes');
   expect(request.headers).not.toHaveProperty('cookie');
   expect(request.headers).not.toHaveProperty('authorization');
-  expect(await result).toMatchObject({ kind: 'ok', extraction: REPLY });
+  expect(await result).toMatchObject({ kind: 'ok', extraction: FLIGHT_OUTPUT });
 });
 
 test.each([
   ['truncated JSON', 200, '{"title":"Fli'],
   ['an empty body', 200, ''],
-  ['a missing field', 200, { ...REPLY, events: undefined }],
+  ['a missing field', 200, { ...FLIGHT_OUTPUT, events: undefined }],
   [
     'an impossible date',
     200,
-    { ...REPLY, tasks: [{ text: 'Pay', due: '2027-02-30' }] },
+    { ...FLIGHT_OUTPUT, tasks: [{ text: 'Pay', due: '2027-02-30' }] },
   ],
   [
     "the relay's report of a malformed model reply",

@@ -6,17 +6,15 @@ fc.configureGlobal({ seed: 1, numRuns: 300 });
 
 /** Generates sizes whose height is over `minRatio` and at most `maxRatio` times their width. */
 const createSizeArbitrary = (minRatio: number, maxRatio: number) =>
-  fc
-    .integer({ min: 50, max: 4000 })
-    .chain(width =>
-      fc.record({
-        width: fc.constant(width),
-        height: fc.integer({
-          min: width * minRatio + 1,
-          max: width * maxRatio,
-        }),
+  fc.integer({ min: 50, max: 4000 }).chain(width =>
+    fc.record({
+      width: fc.constant(width),
+      height: fc.integer({
+        min: width * minRatio + 1,
+        max: width * maxRatio,
       }),
-    );
+    }),
+  );
 
 test('uploads an image up to 3 times as tall as it is wide whole, and never enlarges it', () => {
   fc.assert(
