@@ -67,9 +67,14 @@ test(`the reference week takes at most ${MAX_TAP_COUNT} taps from Library to "Al
   await ui.launchLibrary(WEEK_RECORDS, { permissions: {} });
   await ui.expectReviewCount(70);
   const tapCounter = await createTapCounter(page);
-  const decideCard = async (title: string, decide: () => Promise<void>) => {
-    await scrollDownTo(ui.getCard(title));
-    await decide();
+  const decideCard = async (
+    title: string,
+    decide: (card: Locator) => Promise<void>,
+  ) => {
+    // After a bulk removal FlashList can stack two cells of one row. A tap reaches the last.
+    const card = ui.getCard(title).last();
+    await scrollDownTo(card);
+    await decide(card);
     await expect(
       page.getByRole('article', { name: title, includeHidden: true }),
     ).toHaveCount(0);
@@ -77,13 +82,11 @@ test(`the reference week takes at most ${MAX_TAP_COUNT} taps from Library to "Al
 
   await ui.pressButton('Review');
   for (const { title } of DISMISSED_EVENTS)
-    await decideCard(title, () =>
-      ui.pressButton('Dismiss', ui.getEvent(title)),
-    );
+    await decideCard(title, card => ui.pressButton('Dismiss', card));
 
   for (const { title } of AMBIGUOUS_EVENTS) {
-    await decideCard(title, async () => {
-      await ui.pressAdd(title);
+    await decideCard(title, async card => {
+      await ui.pressButton('Add to calendar', card);
       await ui.pressButton('Add event');
       if (title === AMBIGUOUS_EVENTS[0]?.title)
         await phone.answerPrompt('Allow Full Access');
@@ -98,18 +101,21 @@ test(`the reference week takes at most ${MAX_TAP_COUNT} taps from Library to "Al
   ).toHaveCount(0);
 
   for (const { text, preset } of REMINDED_TASKS) {
-    await decideCard(text, async () => {
-      await ui.createReminder(text, preset);
+    await decideCard(text, async card => {
+      await ui.pressButton('Create reminder', card);
+      await ui.pressButton(new RegExp(`^${preset}`));
       if (text === REMINDED_TASKS[0]?.text) await phone.answerPrompt('Allow');
     });
   }
 
   for (const { text } of COMPLETED_TASKS)
-    await decideCard(text, () => ui.getTaskCheckbox(text).click());
+    await decideCard(text, card =>
+      card.getByRole('checkbox', { name: 'Mark done' }).click(),
+    );
 
   const shownSummaries = new Set<string>();
   await scrollDownTo(
-    page.getByRole('button', { name: SUMMARY_RECORDS.at(-1)?.summary }),
+    page.getByRole('button', { name: SUMMARY_RECORDS.at(-1)?.summary }).last(),
     async () => {
       for (const text of await ui
         .getByRole('button', /^Article/)
