@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import type { ExtractionEngine } from '../ExtractionEngine';
+import { createPage } from './interpretation/createPage';
 import { interpretPage } from './interpretation/interpretPage';
-import { createPage } from './interpretation/Page';
 import { getLocaleLanguage } from './language';
 import { analyzeLayout } from './layout/analyzeLayout';
 import { recognizeText } from './recognition/recognizeText';

@@ -7,7 +7,8 @@ import {
   type ParsedResult,
 } from 'chrono-node';
 import { range } from 'es-toolkit';
-import { addDays, getWeekday, isValidDate } from '../../../dates/calendar';
+import { addDays, getWeekday } from '../../../dates/calendar';
+import { parsePartialDate } from '../../../dates/partialDate';
 import { type Weekday, WEEKDAYS } from '../../engineOutput';
 import {
   DATE_HOMOGRAPHS,
@@ -108,7 +109,7 @@ function readDay(
 ): Day | undefined {
   const date = formatDate(start);
   const weekday = readWeekday(start);
-  if (!isValidDate(date)) return undefined;
+  if (!parsePartialDate(date).date) return undefined;
   if (!start.isCertain('day'))
     return weekday
       ? createDay(date < referenceDate ? addDays(date, 7) : date)

@@ -1,4 +1,4 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import type { EngineEvent } from '../../engineOutput';
 import { formatSchedule } from '../dates/formatSchedule';
 import type { Topic } from '../interpretation/classifyPage';
@@ -45,7 +45,7 @@ export function findEvents(
   const layoutPlans = findLayoutPlans(fragments, page, topic, heading);
   const defaultTitle = page.chatName
     ? `Meet ${page.chatName}`
-    : (heading ?? 'Event');
+    : removeBookingStatus(heading ?? 'Event');
   const prosePlans = findProsePlans(sentences, page, defaultTitle)
     .filter(({ day, time }) =>
       layoutPlans.every(
@@ -75,5 +75,9 @@ export function findEvents(
       };
     },
   );
-  return uniqBy(events, ({ title, start }) => `${start} ${title}`);
+  return Object.values(
+    groupBy(events, ({ title, start }) => `${start} ${title}`),
+  ).flatMap(
+    duplicates => duplicates.find(({ end }) => end) ?? duplicates.slice(0, 1),
+  );
 }

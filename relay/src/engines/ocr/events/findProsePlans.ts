@@ -1,3 +1,4 @@
+import type { Time } from '../dates/findDateMentions';
 import type { Page, Passage } from '../interpretation/Page';
 import { countWords } from '../text';
 import {
@@ -20,8 +21,18 @@ function readSchedule(passage: Passage, isChange: boolean) {
 }
 
 /** "Lunch tomorrow?" is not yet a plan, whereas "the party is on 3 June" is. */
-const isFirmPlan = (plan: Plan, page: Page) =>
-  plan.time !== undefined || !(plan.day.isRelative || isPast(plan, page));
+function isFirmPlan(plan: Plan, page: Page): boolean {
+  if (plan.day.isRelative) return plan.time !== undefined;
+  const isHistorical = !page.isChat && !plan.day.start.startsWith('--');
+  return !isPast(plan, page) || (plan.time !== undefined && !isHistorical);
+}
+
+/** "See you at 7" only confirms "7pm", and must not replace it. */
+const repeatsTime = (time?: Time, planned?: Time) =>
+  time &&
+  planned &&
+  time.precision !== 'exact' &&
+  time.start === planned.start % (12 * 60);
 
 /**
  * Finds the events announced in `sentences`, in order, so that a later sentence can complete, move or
@@ -49,18 +60,23 @@ export function findProsePlans(
       plans.findLast(({ title }) =>
         title.toLowerCase().includes(name.toLowerCase()),
       );
-    const plan = namesake || (name && day ? undefined : plans.at(-1));
+    const plan = namesake || plans.at(-1);
+    const isNewPlan =
+      name &&
+      day &&
+      (!namesake ||
+        (!isChange && namesake.day.nearestDate !== day.nearestDate));
 
     if (CANCELLATION_CUES.anywhere.test(text)) {
       if (plan && (namesake || !name)) plans.splice(plans.indexOf(plan), 1);
-    } else if (plan) {
+    } else if (plan && !isNewPlan) {
       const isTimeAnswer =
         time &&
         !day &&
         (!plan.time || isAttendance || countWords(undatedText) <= 2);
       if ((isChange && (day ?? time)) || isTimeAnswer) {
         plan.day = day ?? plan.day;
-        plan.time = time ?? plan.time;
+        if (!repeatsTime(time, plan.time)) plan.time = time ?? plan.time;
         plan.sources = [...plan.sources.slice(0, 1), sentence];
       }
       if (page.isChat || plan.sources[0]?.block === sentence.block)

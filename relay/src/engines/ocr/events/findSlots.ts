@@ -29,17 +29,16 @@ export interface Slot {
 /** How far below a time its date may be, in multiples of the text size. */
 const MAX_DISTANCE_BELOW = 5;
 
-export const getSlotText = ({ passage, dayPassage }: Slot) =>
-  `${dayPassage.text} ${passage.text}`;
-
-/** Returns the nearest date above or beside `block`, or else one close below it. */
-function findDayPassage({ block }: Passage, dayPassages: Passage[]) {
+/** Returns the nearest date above or beside `block`, or else, for a time, one close below it. */
+function findDayPassage({ block, mentions }: Passage, dayPassages: Passage[]) {
   const getDistance = (other: Passage) =>
     Math.max(0, getGapY(block, other.block)) +
     Math.max(0, getGapX(block, other.block)) / 10;
   const preceding = dayPassages.filter(other => other.block.top < block.bottom);
   const nearby = dayPassages.filter(
-    other => getDistance(other) < MAX_DISTANCE_BELOW * block.size,
+    other =>
+      mentions.length > 0 &&
+      getDistance(other) < MAX_DISTANCE_BELOW * block.size,
   );
   return minBy(preceding, getDistance) ?? minBy(nearby, getDistance);
 }
@@ -84,7 +83,10 @@ export const extendSlot = <Start extends Slot>(
 ): Start => ({
   ...slot,
   day: { ...slot.day, end: endSlot.day.start },
-  time: slot.time && { ...slot.time, end: endSlot.time?.start },
+  time: slot.time && {
+    ...slot.time,
+    end: endSlot.time?.end ?? endSlot.time?.start,
+  },
 });
 
 /**

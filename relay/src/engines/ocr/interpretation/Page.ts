@@ -1,19 +1,9 @@
-import { maxBy } from 'es-toolkit';
-import { addDays } from '../../../dates/calendar';
-import {
-  type DateConventions,
-  detectDateConventions,
-} from '../dates/dateConventions';
-import {
-  type DateMention,
-  findDateMentions,
-  pinYear,
-} from '../dates/findDateMentions';
-import type { Language } from '../language';
+import type { DateConventions } from '../dates/dateConventions';
+import { type DateMention, findDateMentions } from '../dates/findDateMentions';
 import type { Layout } from '../layout/analyzeLayout';
-import { type Block, findBlockBelow, getProminence } from '../layout/Block';
+import type { Block } from '../layout/Block';
 import { countWords, splitSentences, trimPhrase } from '../text';
-import { CHAT_STATUSES, FIELD_LABELS } from '../vocabulary/interface';
+import { FIELD_LABELS } from '../vocabulary/interface';
 
 /** One sentence of a block, or the whole of a block that has only one. */
 export interface Passage {
@@ -35,9 +25,6 @@ export interface Page extends Layout {
   conventions: DateConventions;
 }
 
-/** The share of the image's height that the status bar and the title bar take. */
-const TITLE_BAR_HEIGHT = 0.125;
-
 export const isDateOnly = ({ mentions, undatedText }: Passage) =>
   mentions.length > 0 && countWords(trimPhrase(undatedText)) === 0;
 
@@ -49,7 +36,7 @@ export const isTimestampField = ({ block: { field }, mentions }: Passage) =>
     ({ text, day, time }) => text === field.value && !(day && time),
   );
 
-function splitPassages(
+export function splitPassages(
   block: Block,
   referenceDate: string,
   conventions: DateConventions,
@@ -61,94 +48,4 @@ function splitPassages(
       .replace(/ +/g, ' ');
     return { text, block, mentions, undatedText };
   });
-}
-
-const isSenderName = (block: Block, blocks: Block[]) =>
-  /^(?:\p{Lu}[\p{L}.'-]* ?){1,3}(?:\d.*)?$/u.test(block.text) &&
-  countWords(findBlockBelow(block, blocks)?.text ?? '') > 1;
-
-/** Returns the messages alone. A date between them is the reference date of those that follow. */
-function readMessages(
-  blocks: Block[],
-  captureDate: string,
-  conventions: DateConventions,
-): Passage[] {
-  let sentDate = captureDate;
-  return blocks.flatMap(block => {
-    const [passage] = splitPassages(block, captureDate, conventions);
-    const isSmall =
-      !/[?!]$/.test(block.text) &&
-      blocks.some(
-        other => countWords(other.text) > 3 && block.size < 0.9 * other.size,
-      );
-    if (passage && isDateOnly(passage) && isSmall) {
-      const date = passage.mentions[0]?.day?.nearestDate ?? sentDate;
-      // A bare weekday was read as the coming one, but a message is from the past.
-      sentDate =
-        date > captureDate
-          ? addDays(date, date > addDays(captureDate, 7) ? -365 : -7)
-          : date;
-      return [];
-    }
-    const isMetadata =
-      isSenderName(block, blocks) ||
-      CHAT_STATUSES.exactly.test(trimPhrase(passage?.undatedText ?? '')) ||
-      (isSmall && /^\d\S* ?\S{0,3}$/.test(block.text));
-    if (isMetadata) return [];
-    const passages = splitPassages(block, sentDate, conventions);
-    return sentDate === captureDate
-      ? passages
-      : passages.map(message => ({
-          ...message,
-          mentions: message.mentions.map(pinYear),
-        }));
-  });
-}
-
-export function createPage(
-  layout: Layout,
-  language: Language,
-  capturedAt: string,
-  locale: string,
-): Page {
-  const { blocks, bounds } = layout;
-  const captureDate = capturedAt.slice(0, 10);
-  const captureTime =
-    60 * Number(capturedAt.slice(11, 13)) + Number(capturedAt.slice(14, 16));
-  const conventions = detectDateConventions(
-    blocks.map(({ text }) => text).join('\n'),
-    language,
-    locale,
-  );
-  const page = { ...layout, captureDate, captureTime, conventions };
-  if (!layout.isChat)
-    return {
-      ...page,
-      passages: blocks.flatMap(block =>
-        splitPassages(block, captureDate, conventions),
-      ),
-    };
-
-  const header = blocks.filter(
-    ({ top, panel }) =>
-      top < TITLE_BAR_HEIGHT * bounds.bottom &&
-      panel.right - panel.left > 0.85 * bounds.right,
-  );
-  return {
-    ...page,
-    chatName: maxBy(
-      header.filter(
-        ({ text }) =>
-          /[\p{L}\d]{2}/u.test(text) &&
-          countWords(text) <= 5 &&
-          !CHAT_STATUSES.exactly.test(text),
-      ),
-      getProminence,
-    )?.text,
-    passages: readMessages(
-      blocks.filter(block => !header.includes(block)),
-      captureDate,
-      conventions,
-    ),
-  };
 }

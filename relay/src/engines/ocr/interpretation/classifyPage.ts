@@ -23,11 +23,11 @@ export function classifyPage(
     .filter((block, index) => index === 0 || block.size > 1.3 * bodySize)
     .map(block => block.text)
     .join('\n');
-  const hasAmount = blocks.some(block => AMOUNT.test(block.text));
+  const amountCount = blocks.filter(block => AMOUNT.test(block.text)).length;
   const bonuses: Partial<Record<Category, number>> = {
     travel: eventCount > 0 ? 0.5 : 0,
-    receipt: hasAmount ? 0 : -2,
-    shopping: hasAmount ? 1 : -1,
+    receipt: amountCount > 0 ? 0 : -2,
+    shopping: amountCount > 0 ? 1 : -1,
     event: eventCount > 0 ? 1 + Math.min(eventCount, 3) : -1,
     reminder: Math.min(1.5 * taskCount, eventCount > 0 ? 1 : 5),
     note:
@@ -48,5 +48,6 @@ export function classifyPage(
     ({ score }) => score,
   );
   if (best && best.score >= MIN_SCORE) return best.category;
-  return taskCount > 0 ? 'reminder' : undefined;
+  if (taskCount > 0) return 'reminder';
+  return amountCount > 1 ? 'shopping' : undefined;
 }

@@ -56,12 +56,12 @@ function findRoute({ blocks, bodySize }: Page): string | undefined {
   return `${getPlace(from)} to ${getPlace(to)}`;
 }
 
-function scoreHeading(block: Block, { bounds }: Page): number {
+function scoreHeading(block: Block, { bounds, bodySize }: Page): number {
   const text = getName(block);
   const isWeak =
     GENERIC_HEADINGS.exactly.test(text) ||
     /[.,:]$|^[\d,.]+K? \p{L}+$/u.test(text) ||
-    block.marker?.isEmptyCheckbox;
+    (block.marker?.isEmptyCheckbox && block.size < 1.15 * bodySize);
   const position = block.top / bounds.bottom;
   return (
     getProminence(block) *

@@ -16,8 +16,12 @@ import { isDateOnly, isTimestampField, type Page, type Passage } from './Page';
 const MAX_KEY_POINT_COUNT = 8;
 const MAX_KEY_POINT_WORDS = 16;
 
+const isOnlyDate = (passage: Passage, { passages, bodySize }: Page) =>
+  passage.block.size >= 0.95 * bodySize &&
+  passages.every(other => other === passage || other.mentions.length === 0);
+
 /** Ranks a passage by how likely the user is to copy it, from 1 down. Returns 0 for no fact. */
-function rankFact(passage: Passage, isChat: boolean): number {
+function rankFact(passage: Passage, page: Page): number {
   const { text, block, mentions } = passage;
   if (
     countWords(text) > MAX_KEY_POINT_WORDS ||
@@ -37,20 +41,27 @@ function rankFact(passage: Passage, isChat: boolean): number {
   )
     return 2;
   if (isDateOnly(passage))
-    return mentions.some(({ day, time }) => day && time) ? 3 : 0;
+    return mentions.some(
+      ({ day, time }) => time && (day ?? isOnlyDate(passage, page)),
+    )
+      ? 3
+      : 0;
   if (!/\p{L}{3}/u.test(text)) return 0;
   if (block.field) return CHARGE_LABELS.atStart.test(text) ? 4 : 2;
   if (/\d/.test(text) && (text.split(' ').length > 2 || /%|\d{5}/.test(text)))
     return 3;
-  return block.marker && !isChat && countWords(text) > 2 && !isSentence(text)
+  return block.marker &&
+    !page.isChat &&
+    countWords(text) > 2 &&
+    !isSentence(text)
     ? 4
     : 0;
 }
 
 /** Selects the facts among `passages`: codes, totals, addresses, labelled values and figures. */
-export function findKeyPoints(passages: Passage[], { isChat }: Page): string[] {
+export function findKeyPoints(passages: Passage[], page: Page): string[] {
   const facts = passages
-    .map(passage => ({ text: passage.text, rank: rankFact(passage, isChat) }))
+    .map(passage => ({ text: passage.text, rank: rankFact(passage, page) }))
     .filter(({ rank }) => rank > 0);
   return uniq(sortBy(facts, ['rank']).map(({ text }) => text)).slice(
     0,

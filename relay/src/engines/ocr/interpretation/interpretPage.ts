@@ -1,18 +1,16 @@
 import { foldText } from '@snapsprig/contract';
-import { difference, uniqBy } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import type { EngineOutput } from '../../engineOutput';
 import { findEvents } from '../events/findEvents';
-import { createTask, getTaskWording } from '../tasks/createTask';
 import { findListItems } from '../tasks/findListItems';
-import { findProseTasks } from '../tasks/findProseTasks';
+import { findTasks } from '../tasks/findTasks';
 import { SOURCE_SEPARATOR, splitSentences, trimPunctuation } from '../text';
 import { AMOUNT } from '../vocabulary/facts';
-import { TASK_BUTTONS } from '../vocabulary/tasks';
 import { chooseTitle } from './chooseTitle';
 import { classifyPage } from './classifyPage';
 import { findHeading } from './findHeading';
 import { findKeyPoints, listKeywords } from './findKeyPoints';
-import type { Page } from './Page';
+import type { Page, Passage } from './Page';
 import { writeSummary } from './writeSummary';
 
 const OUTPUT_WITHOUT_TEXT: EngineOutput = {
@@ -25,7 +23,33 @@ const OUTPUT_WITHOUT_TEXT: EngineOutput = {
   tasks: [],
 };
 
-const getComparisonKey = (text: string) => foldText(trimPunctuation(text));
+/** Removes the passages that the output already shows. A price or a time stays, to be copied. */
+function removeDescribed(
+  passages: Passage[],
+  {
+    title,
+    summary,
+    events,
+    tasks,
+  }: Pick<EngineOutput, 'title' | 'summary' | 'events' | 'tasks'>,
+): Passage[] {
+  const getKey = (text: string) => foldText(trimPunctuation(text));
+  const itemKeys = [
+    title,
+    ...events.map(event => event.title),
+    ...[...events, ...tasks].flatMap(
+      ({ sourceText }) => sourceText?.split(SOURCE_SEPARATOR) ?? [],
+    ),
+  ].map(getKey);
+  const summaryKeys = splitSentences(summary).map(getKey);
+  return passages.filter(({ text, mentions }) => {
+    const isFigure = AMOUNT.test(text) || mentions.some(({ time }) => time);
+    return (
+      !itemKeys.includes(getKey(text)) &&
+      (isFigure || !summaryKeys.includes(getKey(text)))
+    );
+  });
+}
 
 export function interpretPage(page: Page): EngineOutput {
   const keywords = listKeywords(page);
@@ -43,22 +67,11 @@ export function interpretPage(page: Page): EngineOutput {
   );
 
   const events = findEvents(passages, page, topic, heading);
-  const tasks = uniqBy(
-    [
-      ...listItems.map(({ item, dates, dayHeadings }) =>
-        createTask(
-          getTaskWording(item),
-          [item, ...dates, ...dayHeadings],
-          page,
-        ),
-      ),
-      ...findProseTasks(passages, page, { topic, heading, events }),
-      ...page.buttons
-        .filter(({ text }) => TASK_BUTTONS.exactly.test(text))
-        .map(({ text }) => createTask(text, [{ text, mentions: [] }], page)),
-    ],
-    ({ text }) => text,
-  );
+  const tasks = findTasks(listItems, passages, page, {
+    topic,
+    heading,
+    events,
+  });
 
   const title = chooseTitle(
     page,
@@ -74,26 +87,11 @@ export function interpretPage(page: Page): EngineOutput {
           taskCount: tasks.length,
         }) ?? 'other');
   const summary = writeSummary(page, { title, category, events, tasks });
-  const shownTexts = [
-    title,
-    ...splitSentences(summary),
-    ...events.map(event => event.title),
-    ...[...events, ...tasks].flatMap(
-      ({ sourceText }) => sourceText?.split(SOURCE_SEPARATOR) ?? [],
-    ),
-  ].map(getComparisonKey);
-  const otherPassages = passages.filter(
-    ({ text, block }) =>
-      (block.field && AMOUNT.test(text)) ||
-      !shownTexts.includes(getComparisonKey(text)),
-  );
+  const described = { title, summary, events, tasks };
   return {
-    title,
+    ...described,
     category,
-    summary,
-    keyPoints: findKeyPoints(otherPassages, page),
+    keyPoints: findKeyPoints(removeDescribed(passages, described), page),
     keywords,
-    events,
-    tasks,
   };
 }

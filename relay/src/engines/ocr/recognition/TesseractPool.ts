@@ -35,9 +35,6 @@ async function startWorker(language: Language) {
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
     tessedit_do_invert: '0',
-    // Its noise filter drops whole words of tightly set bold type.
-    textord_noise_rejwords: '0',
-    textord_noise_rejrows: '0',
     user_defined_dpi: '200',
     debug_file: '/dev/null',
   });

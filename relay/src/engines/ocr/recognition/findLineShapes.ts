@@ -38,7 +38,6 @@ const MAX_STROKE_RATIO = 0.38;
 const MAX_SUFFIX_MARK_COUNT = 10;
 /** Bounds the work on textures and noise. A dense page of text has about 4,000 marks. */
 const MAX_MARK_COUNT = 12_000;
-const MAX_LINE_COUNT = 200;
 
 function findMarks(ink: Bitmap): Component[] {
   const mask = new Uint8Array(ink.pixels.length);
@@ -161,6 +160,5 @@ export function findLineShapes(ink: Bitmap): LineShape[] {
         ),
     )
     .map(line => ({ ...line, marker: findMarker(line, markers) }))
-    .sort((a, b) => (isSameRow(a, b) ? a.left - b.left : a.top - b.top))
-    .slice(0, MAX_LINE_COUNT);
+    .sort((a, b) => (isSameRow(a, b) ? a.left - b.left : a.top - b.top));
 }

@@ -1,5 +1,4 @@
 import { dropRightWhile, dropWhile, sumBy } from 'es-toolkit';
-
 import type { RecognizedWord } from './TesseractPool';
 
 // Clear type scores 98 to 100, and an icon or a picture that is read as letters 85 to 97.
@@ -9,19 +8,21 @@ const MIN_CODE_CONFIDENCE = 92;
 
 /** Tesseract's systematic confusions in sans-serif type. */
 const CORRECTIONS: [RegExp, string][] = [
+  // Glyphs that look alike.
+  [/(?<=^| )[|l](?= \p{Ll}|'(?:m|ll|ve|d)\b)/gu, 'I'], // | promise
+  [/(?<=\bE)I\b|(?<=\b[A-Z])I(?=[a-z]{2})/g, 'l'], // AImond
+  [/(?<=^| )j(?=\p{Lu}\p{Ll}[^!.]*!)/gu, '¡'], // jHola!
+  [/\bS(?=pm\b)/g, '5'], // Spm
+  [/(?<=[\d:])O(?=[\d:])|\bO(?=\d\b)/g, '0'], // 1O:30
+  [/(?<=\b[a-zA-Z][a-z]+[aou])B(?=e\b)/g, 'ß'], // StraBe
+  [/^(\d+) ?x (?=\p{L})/u, '$1 × '], // 2x Coffee
+  // Spaces lost beside a digit.
+  [/(?<=[a-z] \d\d?,)(?=\d{4})/g, ' '], // Jan 6,2027
+  [/(?<=\b[A-Z][a-z]{2,})(?=\d\d?\b)/g, ' '], // Jan6
+  [/(?<=\b\d+)(?=[A-Z][a-z]{2})|(?<=\b1)(?=to\b|[a-z]{3})/g, ' '], // 31Canal
+  // Punctuation.
+  [/ ?\|$|^\| |\((?=@\w+ )/g, ''],
   [/[‘’]/g, "'"],
-  [/(?<=^| )[|l](?= \p{Ll}|'(?:m|ll|ve|d)\b)/gu, 'I'],
-  [/(?<=^| )[ij](?=\p{Lu}\p{Ll}[^!.]*!)/gu, '¡'],
-  [/ ?\|$|^\| /g, ''],
-  [/(?<=\bE)I\b|(?<=\b[A-Z])I(?=[a-z]{2})/g, 'l'],
-  [/\bS(?=pm\b)/g, '5'],
-  [/(?<=\b[a-zA-Z][a-z]+[aou])B(?=e\b)/g, 'ß'],
-  [/(?<=[a-z] \d\d?,)(?=\d{4})/g, ' '],
-  [/(?<=\b\d+)(?=[A-Z][a-z]{2})|(?<=\b[A-Z][a-z]{2,})(?=\d\d?\b)/g, ' '],
-  [/\(@(?=\w)/g, '@'],
-  [/^(\d+) ?x (?=\p{L})/u, '$1 × '],
-  [/(?<=^1| 1)(?=to\b|[a-z]{3})/g, ' '],
-  [/(?<=[\d:])O(?=[\d:])|\bO(?=\d\b)/g, '0'],
   [/[-–—]{2,}|—/g, '–'],
   [/(?<=\w) [-–](?=\d+:)/g, ' – '],
 ];

@@ -2,7 +2,8 @@ import { type Box, getCenterY, getHeight, getWidth } from '../geometry';
 import type { Bitmap } from './bitmap';
 import type { LineShape } from './findLineShapes';
 
-const ROW_HEIGHT = 52;
+/** With less space between rows, Tesseract joins a fragment of a picture to the next line. */
+const ROW_HEIGHT = 66;
 const TEXT_SIZE = 24;
 const MARGIN = 8;
 /** Includes the accents and antialiasing just outside a line's box. */

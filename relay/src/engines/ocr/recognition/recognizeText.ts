@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy, takeWhile } from 'es-toolkit';
 import { type Box, containsBox, getHeight, getWidth } from '../geometry';
 import { detectLanguage, type Language } from '../language';
 import { decodeGrayscale } from './bitmap';
@@ -21,17 +21,30 @@ export interface RecognizedText {
   language: Language;
 }
 
+// These bound the time of one Tesseract job, which cannot be aborted.
+const MAX_LINE_COUNT = 150;
+/** In multiples of the text size: about 7,000 characters. */
+const MAX_TEXT_LENGTH = 5000;
+
+/** Drops struck-through text, which is a completed task or an old price, and text past the limits. */
+function selectShapes(shapes: LineShape[]): LineShape[] {
+  let textLength = 0;
+  return takeWhile(
+    shapes.filter(shape => !shape.isStruckThrough).slice(0, MAX_LINE_COUNT),
+    shape => (textLength += getWidth(shape) / shape.size) <= MAX_TEXT_LENGTH,
+  );
+}
+
 /** Reads `image` with the model of `expectedLanguage`, and again if the text is in another language. */
 export async function recognizeText(
   image: Buffer,
   expectedLanguage: Language,
-  pool: Pick<TesseractPool, 'recognizeWords'>,
+  pool: TesseractPool,
 ): Promise<RecognizedText> {
   const grayscale = await decodeGrayscale(image);
   const { ink, panels } = separateInk(grayscale);
   const bounds = { left: 0, top: 0, right: ink.width, bottom: ink.height };
-  // Struck-through text is a completed task or an old price.
-  const shapes = findLineShapes(ink).filter(shape => !shape.isStruckThrough);
+  const shapes = selectShapes(findLineShapes(ink));
   if (shapes.length === 0)
     return { bounds, lines: [], language: expectedLanguage };
 

@@ -10,7 +10,7 @@ import {
   TASK_VERBS,
 } from '../vocabulary/tasks';
 
-interface ListItem {
+export interface ListItem {
   item: Passage;
   /** The dates under or beside the item. */
   dates: Passage[];

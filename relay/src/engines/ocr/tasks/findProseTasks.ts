@@ -18,6 +18,12 @@ import {
 import { createTask, getTaskWording } from './createTask';
 import { findDeadline } from './findDeadline';
 
+export interface TaskContext {
+  topic: Topic;
+  heading?: string;
+  events: EngineEvent[];
+}
+
 const OWNED_OBJECT = new RegExp(
   `(?<=your )(?:\\p{L}+ ){0,2}?${TASK_OBJECTS.source}`,
   'iu',
@@ -90,11 +96,7 @@ function readObligation(
 export function findProseTasks(
   passages: Passage[],
   page: Page,
-  {
-    topic,
-    heading,
-    events,
-  }: { topic: Topic; heading?: string; events: EngineEvent[] },
+  { topic, heading, events }: TaskContext,
 ): EngineTask[] {
   return passages.flatMap(passage => {
     if (NON_TASK_CUES.anywhere.test(passage.text)) return [];

@@ -1,23 +1,24 @@
 import { defineTerms } from './defineTerms';
 
-export const LOCATION_LABELS = defineTerms(
-  `location, venue, where, address, branch, ort, wo, adresse, lugar, dónde, dirección, lieu, où`,
-);
+export const LOCATION_LABELS = defineTerms(`
+  location, venue, where, address, branch, ort, wo, adresse, lugar, dónde, dirección, lieu, où
+`);
 
 export const LOCATION_PREPOSITIONS = defineTerms(
   `at, in, im, beim?, en, au, à, chez`,
 );
 
-export const DEPARTURE_POINTS = defineTerms(
-  `(gate|platform|track|terminal|gleis|puerta|andén|vía|porte|voie|quai) [a-z]?\\d+[a-z]?`,
-);
+export const DEPARTURE_POINTS = defineTerms(`
+  (gate|platform|track|terminal|gleis|puerta|andén|vía|porte|voie|quai) [a-z]?\\d+[a-z]?
+`);
 
-export const VENUE_NOUNS =
-  defineTerms(`hall, room, office, studio, cent(er|re), theat(er|re), cinema, arena, stadium, auditorium, museum, gallery,
-  library, school, campus, church, clinic, hospital, hotel, restaurant, caf[eé], bar, pub, club, gym, pool, park, gardens?,
-  playground, field, meadow, beach, barn, square, online,
-  \\p{L}*halle, \\p{L}*saal, \\p{L}*raum, \\p{L}*praxis, büro, sala, teatro, restaurante, parque, clínica, oficina,
-  salle, théâtre, parc, cabinet, bureau`);
+export const VENUE_NOUNS = defineTerms(`
+    hall, room, office, studio, cent(er|re), theat(er|re), cinema, arena, stadium, auditorium,
+    museum, gallery, library, school, campus, church, clinic, hospital, hotel, restaurant,
+    caf[eé], bar, pub, club, gym, pool, park, gardens?, playground, field, meadow, beach, barn,
+    square, online, \\p{L}*halle, \\p{L}*saal, \\p{L}*raum, \\p{L}*praxis, büro, sala, teatro,
+    restaurante, parque, clínica, oficina, salle, théâtre, parc, cabinet, bureau
+  `);
 
 const NAME = String.raw`\p{Lu}[\p{L}'.-]*`;
 const ENGLISH_STREET = String.raw`(?:Street|St|Road|Rd|Avenue|Ave|Lane|Boulevard|Blvd)\b`;
