@@ -1,4 +1,3 @@
-import { verifyLibrary } from './cleanup/verifyOriginals';
 import { invalidateTags } from './device/deviceQueries';
 import { connectivityChanged, foregroundChanged } from './device/deviceSlice';
 import { refreshClock, refreshPermissions } from './device/deviceThunks';
@@ -18,7 +17,6 @@ export const refreshFromDevice = (): AsyncThunk => async dispatch => {
     dispatch(runUnattended(refreshEntitlement())),
   ]);
   await dispatch(runUnattended(scanForScreenshots()));
-  await dispatch(runUnattended(verifyLibrary()));
 };
 
 export const launchApp =

@@ -18,7 +18,7 @@ interface CollapseProps {
   children: ReactNode;
 }
 
-/** Fades and shrinks a list row. Expanding is immediate, since the list recycles its rows. */
+/** Fades a list row, and slides it up until it takes no height. */
 export function Collapse({ isCollapsed = false, children }: CollapseProps) {
   const contentHeight = useSharedValue(0);
   const visibility = useSharedValue(1);

@@ -56,9 +56,8 @@ function DateTimeSheet({
       title={title}
       onDismiss={() => close()}
       footer={
-        <Column gap={8}>
+        <Column gap={8} aria-live="polite">
           <Text
-            aria-live="polite"
             variant="label"
             color={error ? 'error' : 'secondaryText'}
             isCentered

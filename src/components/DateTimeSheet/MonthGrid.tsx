@@ -95,8 +95,8 @@ export function MonthGrid({ selectedDate, onSelect }: MonthGridProps) {
           variant="plain"
           onPress={() => addMonths(-1)}
         />
-        <Column fill>
-          <Text aria-live="polite" variant="cardTitle" isCentered>
+        <Column fill aria-live="polite">
+          <Text variant="cardTitle" isCentered>
             {formatDate(firstDay.valueOf(), 'monthYear')}
           </Text>
         </Column>

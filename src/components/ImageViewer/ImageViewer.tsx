@@ -25,6 +25,8 @@ import { TOOLBAR_HEIGHT, useStyles } from './ImageViewer.styles';
 const ZOOM_STEP = 2;
 /** The largest zoom, as a multiple of the window width. */
 const MAX_ZOOM = 4;
+/** Android cannot draw a bitmap over 100 MB. */
+const MAX_UNSCALED_PIXEL_COUNT = 24e6;
 
 function ImageViewer({
   screenshot,
@@ -105,7 +107,10 @@ function ImageViewer({
               source={{ uri }}
               accessibilityLabel="Full screenshot"
               cachePolicy="memory"
-              allowDownscaling={false}
+              contentFit="fill"
+              allowDownscaling={
+                screenshot.width * screenshot.height > MAX_UNSCALED_PIXEL_COUNT
+              }
               onError={() => setFailureCount(failureCount + 1)}
               draggable={false}
               style={size}

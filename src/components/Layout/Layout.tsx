@@ -18,7 +18,7 @@ export function Column({
   gap = 0,
   align,
   fill,
-  basis = 0,
+  basis,
   gutters,
   style,
   ...props
@@ -29,7 +29,11 @@ export function Column({
     <View
       style={[
         { gap, alignItems: align },
-        fill && [styles.fill, { flexBasis: basis * fontScale }],
+        fill && styles.fill,
+        basis !== undefined && [
+          styles.wrappingFill,
+          { flexBasis: basis * fontScale },
+        ],
         gutters && styles.gutters,
         style,
       ]}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { COLLAPSE_DURATION_MS } from '../Collapse/Collapse';
 
-type LeavingItem<Item> = Item & { isLeaving?: boolean };
+export type LeavingItem<Item> = Item & { isLeaving?: boolean };
 
 /** Returns `items` with each of `previous` that it lacks, marked as leaving, at its former index. */
 function retainRemovedItems<Item extends { key: string }>(

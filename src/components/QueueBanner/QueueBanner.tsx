@@ -94,6 +94,7 @@ export function QueueBanner({ isOnRecord }: QueueBannerProps) {
         {queuedCount.toLocaleString()} processing
       </Text>
       <View
+        accessible
         role="progressbar"
         aria-label="Screenshots read"
         aria-valuemin={0}

@@ -8,6 +8,7 @@ import { formatCount } from '../../format/formatCount';
 import { formatCaptureDay } from '../../format/formatDates';
 import { useNow } from '../../hooks/useAppSelector';
 import { useOpenDetail } from '../../hooks/useOpenDetail';
+import { useVerifyOriginal } from '../../hooks/useVerifyOriginal';
 import { CATEGORY_APPEARANCE } from '../../theme/categoryAppearance';
 import { Chip } from '../Chip/Chip';
 import { Column, Row } from '../Layout/Layout';
@@ -37,6 +38,7 @@ export const ScreenshotRow = memo(function ScreenshotRow({
   const styles = useStyles();
   const openDetail = useOpenDetail(screenshot.id);
   const now = useNow();
+  useVerifyOriginal(screenshot.id);
   const { events, tasks } = getUndecidedItems(screenshot, now);
 
   return (

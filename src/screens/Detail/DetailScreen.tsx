@@ -1,14 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect } from 'react';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { StackHeader } from '../../components/Header/StackHeader';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
-import { useNow, useScreenshot } from '../../hooks/useAppSelector';
-import { useRunThunk } from '../../hooks/useRunThunk';
+import { useScreenshot } from '../../hooks/useAppSelector';
+import { useVerifyOriginal } from '../../hooks/useVerifyOriginal';
 import type { StackScreenProps } from '../../navigation/routes';
-import { verifyOriginal } from '../../store/cleanup/removeFromPhotos';
 import { ItemSections } from './components/ItemSections';
 import { JobNotice } from './components/JobNotice';
 import { KeyPoints } from './components/KeyPoints';
@@ -17,15 +15,9 @@ import { useRecordMenu } from './useRecordMenu';
 
 export function DetailScreen({ route }: StackScreenProps<'Detail'>) {
   const { screenshotId } = route.params;
-  const runThunk = useRunThunk();
   const openMenu = useRecordMenu();
   const screenshot = useScreenshot(screenshotId);
-  const now = useNow();
-
-  // `now` changes on each return to the app, when Photos may have changed.
-  useEffect(() => {
-    void runThunk(verifyOriginal(screenshotId));
-  }, [now, runThunk, screenshotId]);
+  useVerifyOriginal(screenshotId);
 
   if (!screenshot) {
     return (

@@ -3,6 +3,7 @@ import { createStylesHook } from '../../theme/useTheme';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   header: { minHeight: TOUCH_TARGET + 2 * GAP, alignContent: 'center' },
+  page: { height: '100%' },
   panel: {
     flexGrow: 1,
     gap: GAP,

@@ -121,28 +121,33 @@ export function OnboardingScreen({
         }
       >
         {panels.map(({ title, text, illustration }, index) => (
-          <ScrollView
+          <View
             key={title}
             aria-hidden={index !== panelIndex}
-            tabIndex={index === panelIndex ? 0 : -1}
-            style={{ width }}
-            contentContainerStyle={styles.panel}
+            style={[styles.page, { width }]}
           >
-            {index === lastIndex && isAccessRestricted && <PhotoAccessNotice />}
-            {hasIllustrations && (
-              <View aria-hidden style={styles.illustration}>
-                {illustration}
+            <ScrollView
+              tabIndex={index === panelIndex ? 0 : -1}
+              contentContainerStyle={styles.panel}
+            >
+              {index === lastIndex && isAccessRestricted && (
+                <PhotoAccessNotice />
+              )}
+              {hasIllustrations && (
+                <View aria-hidden style={styles.illustration}>
+                  {illustration}
+                </View>
+              )}
+              <View style={styles.copy}>
+                <Text role="heading" variant="title" style={styles.title}>
+                  {title}
+                </Text>
+                <Text variant="lead" color="secondaryText">
+                  {text}
+                </Text>
               </View>
-            )}
-            <View style={styles.copy}>
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              <Text variant="lead" color="secondaryText">
-                {text}
-              </Text>
-            </View>
-          </ScrollView>
+            </ScrollView>
+          </View>
         ))}
       </ScrollView>
     </Screen>

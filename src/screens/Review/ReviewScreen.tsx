@@ -66,6 +66,7 @@ export function ReviewScreen() {
       <AnimatedList
         entries={entries}
         viewKey={isFocused ? 'focused' : 'hidden'}
+        initialEntryCount={3}
         renderEntry={renderEntry}
         header={<TabHeader title="Review" caption="Due soon, then newest" />}
       />

@@ -4,6 +4,7 @@ import { memo, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { StackHeader } from '../../components/Header/StackHeader';
+import { Column } from '../../components/Layout/Layout';
 import { List } from '../../components/List/List';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenshotRow } from '../../components/ScreenshotRow/ScreenshotRow';
@@ -37,9 +38,11 @@ const SearchResults = memo(function SearchResults({
       )}
       header={
         results.length > 0 && (
-          <Text aria-live="polite" color="secondaryText">
-            {formatCount(results.length, 'screenshot')}
-          </Text>
+          <Column aria-live="polite">
+            <Text color="secondaryText">
+              {formatCount(results.length, 'screenshot')}
+            </Text>
+          </Column>
         )
       }
       ListEmptyComponent={

@@ -115,7 +115,8 @@ export function TasksScreen() {
         viewKey={filter}
         renderEntry={renderEntry}
         header={header}
-        ListFooterComponent={counts[filter] === 0 ? emptyState : null}
+        initialEntryCount={10}
+        footer={counts[filter] === 0 ? emptyState : null}
       />
     </Screen>
   );

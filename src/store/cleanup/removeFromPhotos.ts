@@ -8,19 +8,7 @@ import {
 } from '../library/saveScreenshots';
 import { IMAGE_LOAD_TIMEOUT_MS, storeImage } from '../library/storedImages';
 import type { AsyncThunk } from '../types';
-import { type OriginalStatus, verifyOriginals } from './verifyOriginals';
-
-export type { OriginalStatus };
-
-/** Looks for the original in Photos, and records a deletion or a recovery made elsewhere. */
-export const verifyOriginal =
-  (screenshotId: string): AsyncThunk<OriginalStatus> =>
-  async (dispatch, getState) => {
-    const screenshot = selectScreenshot(getState(), screenshotId);
-    const statuses =
-      screenshot && (await dispatch(verifyOriginals([screenshot])));
-    return statuses?.[0] ?? 'hidden';
-  };
+import { verifyOriginal } from './verifyOriginals';
 
 const archiveOriginal =
   ({ id, assetId }: Screenshot): AsyncThunk =>

@@ -1,4 +1,5 @@
 import { DAY_MS, toTimestamp } from '../../domain/dates';
+import { rethrowAs } from '../../domain/OperationError';
 import {
   hasResult,
   type Screenshot,
@@ -6,6 +7,7 @@ import {
 } from '../../domain/screenshot';
 import { readPermission } from '../device/deviceThunks';
 import { listAssetsAfter } from '../device/listAssetsAfter';
+import { selectScreenshot } from '../library/librarySelectors';
 import { selectScreenshots } from '../library/librarySlice';
 import { updateScreenshots } from '../library/saveScreenshots';
 import type { AsyncThunk } from '../types';
@@ -48,20 +50,28 @@ export const verifyOriginals =
     return statuses;
   };
 
+/** Looks for the original in Photos, and records a deletion or a recovery made elsewhere. */
+export const verifyOriginal =
+  (screenshotId: string): AsyncThunk<OriginalStatus> =>
+  async (dispatch, getState) => {
+    const screenshot = selectScreenshot(getState(), screenshotId);
+    const statuses =
+      screenshot && (await dispatch(verifyOriginals([screenshot])));
+    return statuses?.[0] ?? 'hidden';
+  };
+
 /** Verifies the records that disagree with one listing of the screenshots album. */
 export const verifyLibrary =
   (): AsyncThunk =>
   async (dispatch, getState, { photoLibrary }) => {
-    const { isForeground, permissions } = getState().device;
+    const { permissions } = getState().device;
     const oldest = selectScreenshots(getState()).at(-1);
-    if (!oldest || !isForeground || permissions.photos !== 'granted') return;
+    if (!oldest || permissions.photos !== 'granted') return;
 
-    // The user asked for nothing, so a failure is not reported. The next foreground tries again.
     const assets = await listAssetsAfter(
       photoLibrary,
       toTimestamp(oldest.capturedAt) - DAY_MS,
-    ).catch(() => null);
-    if (!assets) return;
+    ).catch(rethrowAs('photos'));
     const listedIds = new Set(assets.map(({ assetId }) => assetId));
     await dispatch(
       verifyOriginals(

@@ -43,7 +43,6 @@ export const deviceSlice = createSlice({
     },
   },
   selectors: {
-    selectIsForeground: state => state.isForeground,
     selectNow: state => state.now,
     selectPermissions: state => state.permissions,
   },
@@ -55,5 +54,4 @@ export const {
   foregroundChanged,
   permissionRead,
 } = deviceSlice.actions;
-export const { selectIsForeground, selectNow, selectPermissions } =
-  deviceSlice.selectors;
+export const { selectNow, selectPermissions } = deviceSlice.selectors;

@@ -28,6 +28,7 @@ export function ProgressRing({
   const fraction = doneCount / Math.max(1, totalCount);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Reviewed today"
       aria-valuemin={0}

@@ -9,8 +9,10 @@ import {
 import { showToast } from '../../../components/Toast/showToast';
 import { formatCount } from '../../../format/formatCount';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import { verifyLibrary } from '../../../store/cleanup/verifyOriginals';
 import { deleteAllData } from '../../../store/library/deleteScreenshots';
 import { selectLastCopyCount } from '../../../store/library/librarySelectors';
+import { runUnattended } from '../../../store/notices/runUnattended';
 import type { AsyncThunk } from '../../../store/types';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -51,6 +53,8 @@ function DeleteAllDialog({ close }: { close: CloseOverlay<true> }) {
 
 /** Deletes all data after a typed confirmation. Resolves with whether it did. */
 export const confirmDeleteAll = (): AsyncThunk<boolean> => async dispatch => {
+  // The dialog's count of last copies updates when this finishes.
+  void dispatch(runUnattended(verifyLibrary()));
   if (!(await showOverlay<true>(close => <DeleteAllDialog close={close} />)))
     return false;
   await dispatch(deleteAllData());
