@@ -5,10 +5,11 @@ import {
   selectIsCleanupDue,
   setCleanupEnabled,
 } from '../../src/store/cleanup/cleanupThunks';
+import { removeFromPhotos } from '../../src/store/cleanup/removeFromPhotos';
 import {
-  removeFromPhotos,
+  verifyLibrary,
   verifyOriginal,
-} from '../../src/store/cleanup/removeFromPhotos';
+} from '../../src/store/cleanup/verifyOriginals';
 import { deleteScreenshots } from '../../src/store/library/deleteScreenshots';
 import { selectLastCopyCount } from '../../src/store/library/librarySelectors';
 import { saveSettings } from '../../src/store/settings/saveSettings';
@@ -122,14 +123,14 @@ describe('an original', () => {
     ]);
   });
 
-  test('that is deleted or recovered in Photos is noticed on return to the app', async () => {
+  test('that is deleted or recovered in Photos changes the count of last copies', async () => {
     const app = await TestApp.launch({ records: [record, createRecord(1)] });
     const { photos } = app.phone.getState();
     deletePhoto(app.phone, record.assetId);
-    await flushPromises();
+    await app.runThunk(verifyLibrary());
     expect(selectLastCopyCount(app.state)).toBe(1);
     changeOutsideApp(app.phone, { photos });
-    await flushPromises();
+    await app.runThunk(verifyLibrary());
     expect(selectLastCopyCount(app.state)).toBe(0);
   });
 

@@ -1,4 +1,4 @@
-import { extractionSchema } from '@snapsprig/contract';
+import { type DetectedEvent, extractionSchema } from '@snapsprig/contract';
 import type { z } from 'zod';
 import type { Photo } from '../../dev/fakes/phoneState';
 import { applyExtraction } from '../../src/domain/applyExtraction';
@@ -22,6 +22,14 @@ export function createPhoto(index: number): Photo {
   };
 }
 
+export function createEvent(
+  title: string,
+  start: string,
+  fields: Partial<DetectedEvent> = {},
+) {
+  return { title, start, allDay: !start.includes('T'), ...fields };
+}
+
 export function createExtraction(fields: ExtractionFields = {}) {
   return extractionSchema.parse({
     title: 'Untitled note',
@@ -34,17 +42,30 @@ export function createExtraction(fields: ExtractionFields = {}) {
   });
 }
 
+/** Returns a record of `createPhoto(index)` that has no result. It is queued by default. */
+export function createUnreadRecord(
+  index: number,
+  overrides: Partial<Screenshot> = {},
+): Screenshot {
+  return {
+    ...createScreenshot(`record-${index}`, createPhoto(index)),
+    ...overrides,
+  };
+}
+
 /** Returns the record of `createPhoto(index)`, processed at `TEST_TIME` with the given reply. */
 export function createRecord(
   index: number,
   reply: ExtractionFields = {},
   overrides: Partial<Screenshot> = {},
 ): Screenshot {
-  const id = `record-${index}`;
-  const queued = createScreenshot(id, { ...createPhoto(index), ...overrides });
+  const queued = createUnreadRecord(
+    index,
+    toPhotoAsset({ ...createPhoto(index), ...overrides }),
+  );
   const record = {
     ...applyExtraction(queued, createExtraction(reply), TEST_TIME),
-    thumbnail: `thumbnails/${id}.jpg`,
+    thumbnail: `thumbnails/${queued.id}.jpg`,
     ...overrides,
   };
   return { ...record, searchText: buildSearchText(record) };

@@ -1,11 +1,7 @@
-import { createRecord } from '../../support/records';
+import { createRecord, createUnreadRecord } from '../../support/records';
 import { expect, test } from './support/fixtures';
 import { getAssetIds } from './support/phoneQueries';
-import {
-  createCannedSeed,
-  createUnreadRecord,
-  SLOW_REPLY_MS,
-} from './support/seeds';
+import { createCannedSeed, SLOW_REPLY_MS } from './support/seeds';
 
 const settings = { cleanupAfterProcess: true };
 

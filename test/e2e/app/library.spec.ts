@@ -1,12 +1,7 @@
 import { DEFAULT_CANNED_REPLY } from '../../../dev/fakes/fakeExtractionClient';
-import { createRecord } from '../../support/records';
+import { createRecord, createUnreadRecord } from '../../support/records';
 import { expect, test } from './support/fixtures';
-import {
-  createCannedSeed,
-  createPhotos,
-  createUnreadRecord,
-  SLOW_REPLY_MS,
-} from './support/seeds';
+import { createCannedSeed, createPhotos, SLOW_REPLY_MS } from './support/seeds';
 
 test('lists records newest first with their counts, and filters them by category until more are added', async ({
   app,

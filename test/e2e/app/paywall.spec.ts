@@ -1,11 +1,11 @@
 import { MONTHLY_PRODUCT } from '../../../dev/fakes/fakeBilling';
+import { createUnreadRecord } from '../../support/records';
 import { expect, test } from './support/fixtures';
 import { getUploadTiers } from './support/phoneQueries';
 import {
   createCannedSeed,
   createKeychain,
   createPhotos,
-  createUnreadRecord,
   PRO_SUBSCRIPTION,
   SLOW_REPLY_MS,
 } from './support/seeds';

@@ -1,10 +1,6 @@
-import { createRecord } from '../../support/records';
+import { createRecord, createUnreadRecord } from '../../support/records';
 import { expect, test } from './support/fixtures';
-import {
-  createCannedSeed,
-  createPhotos,
-  createUnreadRecord,
-} from './support/seeds';
+import { createCannedSeed, createPhotos } from './support/seeds';
 
 test('marks processed and queued screenshots, and selects only those that can be processed', async ({
   phone,

@@ -1,10 +1,9 @@
-import { createRecord } from '../../support/records';
+import { createRecord, createUnreadRecord } from '../../support/records';
 import { expect, test } from './support/fixtures';
 import { getFreeUsed } from './support/phoneQueries';
 import {
   createCannedSeed,
   createKeychain,
-  createUnreadRecord,
   SLOW_REPLY_MS,
 } from './support/seeds';
 

@@ -1,12 +1,8 @@
-import { createRecord } from '../../support/records';
+import { createRecord, createUnreadRecord } from '../../support/records';
 import { completeOnboarding } from './support/completeOnboarding';
 import { expect, test } from './support/fixtures';
 import { getFreeUsed } from './support/phoneQueries';
-import {
-  createCannedSeed,
-  createKeychain,
-  createUnreadRecord,
-} from './support/seeds';
+import { createCannedSeed, createKeychain } from './support/seeds';
 
 test('keeps the count of free extractions through a reinstall', async ({
   phone,

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import { createExtraction } from '../../support/records';
+import { createExtraction, createUnreadRecord } from '../../support/records';
 import { expect, test } from './support/fixtures';
-import { createCannedSeed, createUnreadRecord } from './support/seeds';
+import { createCannedSeed } from './support/seeds';
 
 const EMPTY_PHOTOS_SEED = createCannedSeed({ modelMode: 'relay', photos: [] });
 

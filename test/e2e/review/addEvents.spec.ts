@@ -1,9 +1,8 @@
-import { createRecord } from '../../support/records';
+import { createRecord, createEvent } from '../../support/records';
 import { expect, test } from './support/fixtures';
 import {
   AMBIGUOUS_DINNER,
   CONCERT,
-  createEvent,
   createExistingEntry,
   createItemRecords,
   DENTIST,

@@ -2,9 +2,11 @@ import {
   createExtraction,
   createPhoto,
   createRecord,
+  createEvent,
+  createUnreadRecord,
 } from '../../support/records';
 import { expect, test } from './support/fixtures';
-import { createEvent, createQueuedRecord, FESTIVAL } from './support/records';
+import { FESTIVAL } from './support/records';
 
 test('an old screenshot yields a past event in the year of its capture, on the real relay', async ({
   ui,
@@ -25,7 +27,7 @@ test('an old screenshot yields a past event in the year of its capture, on the r
     },
   ];
   await ui.launchReview(
-    photos.map((photo, index) => createQueuedRecord(index, photo)),
+    photos.map((photo, index) => createUnreadRecord(index, photo)),
     { photos, modelMode: 'relay' },
   );
   await expect(ui.getByRole('tab', 'Review, 2 waiting')).toBeVisible({
@@ -118,7 +120,7 @@ for (const {
     test('times follow the device zone, dates never shift, and a clock change is marked', async ({
       ui,
     }) => {
-      const queued = createQueuedRecord(0);
+      const queued = createUnreadRecord(0);
       const reply = createExtraction({
         events: [
           createEvent('Webinar', '2027-01-27T15:00:00-05:00'),

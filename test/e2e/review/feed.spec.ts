@@ -2,15 +2,15 @@ import {
   createExtraction,
   createPhoto,
   createRecord,
+  createEvent,
+  createUnreadRecord,
 } from '../../support/records';
 import { expect, test } from './support/fixtures';
 import {
   BILL,
   CONCERT,
-  createEvent,
   createItemRecord,
   createItemRecords,
-  createQueuedRecord,
   DENTIST,
   DENTIST_ENTRY,
   UNDATED_TASK,
@@ -131,7 +131,7 @@ test('cards due within 7 days come first, and a new result moves no visible card
     { text: 'Undated' },
     createEvent('In 6 days', '2027-01-13T18:00:00'),
   ].map((item, index) => createItemRecord(item, index + 1));
-  const queued = createQueuedRecord(0);
+  const queued = createUnreadRecord(0);
   await ui.launchReview([queued, ...records], {
     isOnline: false,
     cannedReplies: {
@@ -163,7 +163,7 @@ test('"All caught up" waits for failed and queued screenshots', async ({
   phone,
 }) => {
   const failed = {
-    ...createQueuedRecord(0),
+    ...createUnreadRecord(0),
     status: 'failed' as const,
     attempts: 3,
     error: "Couldn't read this screenshot",

@@ -71,8 +71,7 @@ test(`the reference week takes at most ${MAX_TAP_COUNT} taps from Library to "Al
     title: string,
     decide: (card: Locator) => Promise<void>,
   ) => {
-    // After a bulk removal FlashList can stack two cells of one row. A tap reaches the last.
-    const card = ui.getCard(title).last();
+    const card = ui.getCard(title);
     await scrollDownTo(card);
     await decide(card);
     await expect(

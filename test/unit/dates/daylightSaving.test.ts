@@ -1,7 +1,6 @@
 /** @jest-environment ./test/unit/dates/support/TimeZoneEnvironment.js */
 import { isSkippedOrRepeated } from '../../../src/domain/dates';
-import { createEvent } from '../../e2e/review/support/records';
-import { createRecord } from '../../support/records';
+import { createEvent, createRecord } from '../../support/records';
 import { launchStore } from './support/launchStore';
 import { describeEachZone } from './support/zones';
 

@@ -2,7 +2,7 @@
 import { toInstant } from '../../../src/domain/dates';
 import { moveStart, toggleAllDay } from '../../../src/domain/itemForms';
 import { selectReviewFeed } from '../../../src/store/review/reviewSelectors';
-import { createEvent } from '../../e2e/review/support/records';
+import { createEvent } from '../../support/records';
 import { launchStore } from './support/launchStore';
 import { addDays, describeEachDay } from './support/zones';
 

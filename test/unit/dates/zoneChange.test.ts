@@ -10,8 +10,7 @@ import {
   selectIsAlreadyAdded,
   selectTaskGroups,
 } from '../../../src/store/review/reviewSelectors';
-import { createEvent } from '../../e2e/review/support/records';
-import { TEST_TIME } from '../../support/records';
+import { createEvent, TEST_TIME } from '../../support/records';
 import { launchStore } from './support/launchStore';
 import { setEnglishLocale } from './support/setEnglishLocale';
 

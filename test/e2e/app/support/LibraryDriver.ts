@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { AppDriver } from '../../review/support/AppDriver';
+import { AppDriver } from '../../support/AppDriver';
 import type { PhoneDriver } from '../../support/PhoneDriver';
 
 type Name = string | RegExp;

@@ -1,9 +1,5 @@
 import { createSubscription } from '../../../../dev/fakes/fakeBilling';
 import { INITIAL_ENTITLEMENT } from '../../../../src/domain/entitlement';
-import {
-  createScreenshot,
-  type Screenshot,
-} from '../../../../src/domain/screenshot';
 import { createPhoto, TEST_TIME } from '../../../support/records';
 import { createSeed } from '../../support/createSeed';
 
@@ -28,17 +24,6 @@ export function createPhotos(photoCount: number) {
 
 export function createKeychain(freeUsed: number) {
   return { ...INITIAL_ENTITLEMENT, freeUsed };
-}
-
-/** Returns a record of `createPhoto(index)` that has no result. It is queued by default. */
-export function createUnreadRecord(
-  index: number,
-  overrides: Partial<Screenshot> = {},
-): Screenshot {
-  return {
-    ...createScreenshot(`record-${index}`, createPhoto(index)),
-    ...overrides,
-  };
 }
 
 /** Like `createSeed`, with three photos and canned replies by default. */

@@ -1,6 +1,6 @@
+import { AppDriver } from '../../support/AppDriver';
 import { CONTEXT_OPTIONS } from '../../support/browserOptions';
 import { test as base } from '../../support/fixtures';
-import { AppDriver } from './AppDriver';
 
 export const PHONE_VIEWPORT = CONTEXT_OPTIONS.viewport;
 export const PLATFORMS = ['ios', 'android'] as const;

@@ -1,15 +1,6 @@
-import type { DetectedEvent, DetectedTask } from '@snapsprig/contract';
+import type { DetectedTask } from '@snapsprig/contract';
 import type { PhoneCalendarEntry } from '../../../../dev/fakes/phoneState';
-import { createScreenshot } from '../../../../src/domain/screenshot';
-import { createPhoto, createRecord } from '../../../support/records';
-
-export function createEvent(
-  title: string,
-  start: string,
-  fields: Partial<DetectedEvent> = {},
-) {
-  return { title, start, allDay: !start.includes('T'), ...fields };
-}
+import { createEvent, createRecord } from '../../../support/records';
 
 type Item =
   ReturnType<typeof createEvent> | (Partial<DetectedTask> & { text: string });
@@ -27,10 +18,6 @@ export function createItemRecord(item: Item, index: number) {
 /** Returns one record per item, newest first. */
 export const createItemRecords = (...items: Item[]) =>
   items.map(createItemRecord);
-
-/** Returns a record that the app processes at launch. */
-export const createQueuedRecord = (index: number, photo = createPhoto(index)) =>
-  createScreenshot(`record-${index}`, photo);
 
 /** Returns a calendar entry that the app did not write. */
 export function createExistingEntry(

@@ -1,5 +1,5 @@
-import { createRecord } from '../../../support/records';
-import { createEvent, createItemRecord } from './records';
+import { createEvent, createRecord } from '../../../support/records';
+import { createItemRecord } from './records';
 
 const SCREENSHOT_COUNT = 70;
 

@@ -2,11 +2,11 @@ import { expect, type Locator } from '@playwright/test';
 import type {
   PhoneCalendarEntry,
   PhoneReminder,
-} from '../../../../dev/fakes/phoneState';
-import type { Screenshot } from '../../../../src/domain/screenshot';
-import { getOriginalPhotos } from '../../../support/records';
-import { createSeed } from '../../support/createSeed';
-import type { PhoneDriver } from '../../support/PhoneDriver';
+} from '../../../dev/fakes/phoneState';
+import type { Screenshot } from '../../../src/domain/screenshot';
+import { getOriginalPhotos } from '../../support/records';
+import { createSeed } from './createSeed';
+import type { PhoneDriver } from './PhoneDriver';
 
 type Name = string | RegExp;
 type Role = Parameters<Locator['getByRole']>[0];
