@@ -10,16 +10,13 @@ const MIN_CODE_CONFIDENCE = 92;
 const CORRECTIONS: [RegExp, string][] = [
   // Glyphs that look alike.
   [/(?<=^| )[|l](?= \p{Ll}|'(?:m|ll|ve|d)\b)/gu, 'I'], // | promise
-  [/(?<=\bE)I\b|(?<=\b[A-Z])I(?=[a-z]{2})/g, 'l'], // AImond
+  [/(?<=\bE)I\b|(?<=\b[A-Z])l?I(?=[a-z]{2})/g, 'l'], // AImond
   [/(?<=^| )j(?=\p{Lu}\p{Ll}[^!.]*!)/gu, '¡'], // jHola!
   [/\bS(?=pm\b)/g, '5'], // Spm
+  [/(?<=\d) ?0z\b/g, ' oz'], // 8 0z
   [/(?<=[\d:])O(?=[\d:])|\bO(?=\d\b)/g, '0'], // 1O:30
   [/(?<=\b[a-zA-Z][a-z]+[aou])B(?=e\b)/g, 'ß'], // StraBe
   [/^(\d+) ?x (?=\p{L})/u, '$1 × '], // 2x Coffee
-  // Spaces lost beside a digit.
-  [/(?<=[a-z] \d\d?,)(?=\d{4})/g, ' '], // Jan 6,2027
-  [/(?<=\b[A-Z][a-z]{2,})(?=\d\d?\b)/g, ' '], // Jan6
-  [/(?<=\b\d+)(?=[A-Z][a-z]{2})|(?<=\b1)(?=to\b|[a-z]{3})/g, ' '], // 31Canal
   // Punctuation.
   [/ ?\|$|^\| |\((?=@\w+ )/g, ''],
   [/[‘’]/g, "'"],

@@ -4,8 +4,8 @@ import { detectLanguage, type Language } from '../language';
 import { decodeGrayscale } from './bitmap';
 import { findLineShapes, type LineShape } from './findLineShapes';
 import { joinWords } from './joinWords';
-import { locateSheetBox, renderLineSheet } from './lineSheet';
 import { removeOutline } from './removeOutline';
+import { renderLineSheet } from './renderLineSheet';
 import { separateInk } from './separateInk';
 import type { TesseractPool } from './TesseractPool';
 
@@ -50,17 +50,17 @@ export async function recognizeText(
 
   for (const shape of shapes) removeOutline(shape, grayscale, ink);
   const sheet = renderLineSheet(ink, shapes);
-  let sheetWords = await pool.recognizeWords(sheet, expectedLanguage);
+  let sheetWords = await pool.recognizeWords(sheet.image, expectedLanguage);
   const language = detectLanguage(
     sheetWords.map(({ text }) => text).join(' '),
     expectedLanguage,
   );
   if (language !== expectedLanguage)
-    sheetWords = await pool.recognizeWords(sheet, language);
+    sheetWords = await pool.recognizeWords(sheet.image, language);
 
   const words = sheetWords.map(word => ({
     ...word,
-    ...locateSheetBox(word, shapes),
+    ...sheet.locateBox(word),
   }));
   const readLine = (shape: LineShape) =>
     joinWords(
