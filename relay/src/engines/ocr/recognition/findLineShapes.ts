@@ -32,12 +32,32 @@ interface Chain {
 const MIN_INK = 36;
 const MIN_GLYPH_HEIGHT = 7;
 const MIN_ICON_HEIGHT = 26;
+const MIN_BAR_HEIGHT = 36;
 const MAX_GLYPH_HEIGHT = 220;
 /** Shapes with thicker strokes for their size are parts of a picture. */
 const MAX_STROKE_RATIO = 0.38;
 const MAX_SUFFIX_MARK_COUNT = 10;
 /** Bounds the work on textures and noise. A dense page of text has about 4,000 marks. */
 const MAX_MARK_COUNT = 12_000;
+
+/** Tests for the outline of a field or a card, which is mostly empty. */
+const isFrame = (mark: Component) =>
+  getAspectRatio(mark) > 1.6 &&
+  getHeight(mark) >= MIN_ICON_HEIGHT &&
+  mark.area < 0.25 * getWidth(mark) * getHeight(mark);
+
+/** Tells an accent bar from a large "I", which has a glyph of its own size beside it. */
+const isAccentBar = (mark: Component, marks: Component[]) =>
+  getHeight(mark) >= MIN_BAR_HEIGHT &&
+  getAspectRatio(mark) < 0.4 &&
+  mark.area > 0.8 * getWidth(mark) * getHeight(mark) &&
+  !marks.some(
+    other =>
+      other !== mark &&
+      getHeight(other) > 0.65 * getHeight(mark) &&
+      getGapX(other, mark) < getHeight(mark) &&
+      isSameRow(other, mark),
+  );
 
 function findMarks(ink: Bitmap): Component[] {
   const mask = new Uint8Array(ink.pixels.length);
@@ -50,9 +70,13 @@ function findMarks(ink: Bitmap): Component[] {
   return findComponents({ ...ink, pixels: mask })
     .filter(
       mark =>
-        mark.area > 2 && getHeight(mark) <= MAX_GLYPH_HEIGHT && !isRule(mark),
+        mark.area > 2 &&
+        getHeight(mark) <= MAX_GLYPH_HEIGHT &&
+        !isRule(mark) &&
+        !isFrame(mark),
     )
     .slice(0, MAX_MARK_COUNT)
+    .filter((mark, _, marks) => !isAccentBar(mark, marks))
     .sort((a, b) => a.left - b.left);
 }
 
