@@ -19,22 +19,22 @@ import { WidePage } from './page/WidePage';
 const isAppFrame = location.search === APP_FRAME_QUERY;
 
 async function createPage(): Promise<ReactNode> {
-  const [device] = await Promise.all([window.devicePromise, loadFonts()]);
-  subscribeToFiles(device.importPhoto);
-
-  // A separate chunk, so that only the document that shows the app evaluates it.
-  const launchApp = async () =>
-    (await import('./screen/launchApp')).launchApp(device);
-  if (isAppFrame) return launchApp();
-
   const wideWindow = matchMedia(`(min-width: ${MIN_WIDE_PAGE_WIDTH}px)`);
   wideWindow.addEventListener('change', () => location.reload());
-  if (wideWindow.matches) return <WidePage device={device} />;
+
+  const [device, screen] = await Promise.all([
+    window.devicePromise,
+    // A separate chunk, so that only the document that shows the app evaluates it.
+    wideWindow.matches ? null : import('./screen/launchApp'),
+    loadFonts(),
+  ]);
+  subscribeToFiles(device.importPhoto);
+  if (!screen) return <WidePage device={device} />;
 
   return (
     <>
-      {await launchApp()}
-      <PanelDrawer device={device} />
+      {screen.launchApp(device)}
+      {!isAppFrame && <PanelDrawer device={device} />}
     </>
   );
 }

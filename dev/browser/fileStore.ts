@@ -1,13 +1,13 @@
 import { clear, createStore, entries, setMany } from 'idb-keyval';
 import { getShardKey } from './getShardKey';
 
+type StoredFile = readonly [path: string, content: Blob];
+
 export interface FileStore {
   getPaths(): string[];
   /** Returns an object URL, or undefined for a missing file. */
   resolveUrl(path: string): string | undefined;
-  writeFiles(
-    files: readonly (readonly [path: string, content: Blob])[],
-  ): Promise<void>;
+  writeFiles(files: readonly StoredFile[]): Promise<void>;
   removeFile(path: string): Promise<void>;
   clear(): Promise<void>;
 }
@@ -20,11 +20,15 @@ interface Shard {
   ranges: Map<string, ByteRange>;
 }
 
-/** Stores a blob once, however many paths refer to it. */
-function packShard(files: Map<string, Blob>): Shard {
+/** Returns `shard` with `files` appended. A blob is stored once, however many paths refer to it. */
+function appendFiles(
+  shard: Shard | undefined,
+  files: readonly StoredFile[],
+): Shard {
+  const previousBlob = shard?.blob ?? new Blob();
+  const ranges = new Map(shard?.ranges);
   const rangeByContent = new Map<Blob, ByteRange>();
-  const ranges = new Map<string, ByteRange>();
-  let byteCount = 0;
+  let byteCount = previousBlob.size;
   for (const [path, content] of files) {
     const range = rangeByContent.get(content) ?? [
       byteCount,
@@ -33,46 +37,26 @@ function packShard(files: Map<string, Blob>): Shard {
     rangeByContent.set(content, range);
     ranges.set(path, range);
   }
-  return { blob: new Blob([...rangeByContent.keys()]), ranges };
+  return { blob: new Blob([previousBlob, ...rangeByContent.keys()]), ranges };
 }
 
-function unpackShard(shard: Shard | undefined): Map<string, Blob> {
-  const files = new Map<string, Blob>();
-  shard?.ranges.forEach((range, path) =>
-    files.set(path, shard.blob.slice(...range)),
-  );
-  return files;
+function omitFile({ blob, ranges }: Shard, omittedPath: string): Shard {
+  const files = [...ranges]
+    .filter(([path]) => path !== omittedPath)
+    .map(([path, range]): StoredFile => [path, blob.slice(...range)]);
+  return appendFiles(undefined, files);
 }
 
 /** Opens the files in the IndexedDB database `name`. */
 export async function openFileStore(name: string): Promise<FileStore> {
   const store = createStore(name, 'shards');
   const shards = new Map(await entries<string, Shard>(store));
+  // Never revoked: a mounted image can still request its URL, which would log a network error.
   const urls = new Map<string, string>();
 
-  /** Writes each file, or removes it if its content is null. */
-  function applyChanges(changes: readonly (readonly [string, Blob | null])[]) {
-    const filesByShard = new Map<string, Map<string, Blob>>();
-    for (const [path, content] of changes) {
-      const shardKey = getShardKey(path);
-      const files =
-        filesByShard.get(shardKey) ?? unpackShard(shards.get(shardKey));
-      filesByShard.set(shardKey, files);
-      if (content) files.set(path, content);
-      else files.delete(path);
-      // Not revoked: a mounted image can still request it, which would log a network error.
-      urls.delete(path);
-    }
-    filesByShard.forEach((files, shardKey) =>
-      shards.set(shardKey, packShard(files)),
-    );
-    return setMany(
-      [...filesByShard.keys()].map(shardKey => [
-        shardKey,
-        shards.get(shardKey),
-      ]),
-      store,
-    );
+  function saveShards(changedShards: [string, Shard][]) {
+    for (const [key, shard] of changedShards) shards.set(key, shard);
+    return setMany(changedShards, store);
   }
 
   return {
@@ -85,8 +69,25 @@ export async function openFileStore(name: string): Promise<FileStore> {
         urls.set(path, URL.createObjectURL(shard.blob.slice(...range)));
       return urls.get(path);
     },
-    writeFiles: applyChanges,
-    removeFile: path => applyChanges([[path, null]]),
+    writeFiles(files) {
+      for (const [path] of files) urls.delete(path);
+      const filesByShard = [
+        ...Map.groupBy(files, ([path]) => getShardKey(path)),
+      ];
+      return saveShards(
+        filesByShard.map(([key, shardFiles]) => [
+          key,
+          appendFiles(shards.get(key), shardFiles),
+        ]),
+      );
+    },
+    async removeFile(path) {
+      urls.delete(path);
+      const key = getShardKey(path);
+      const shard = shards.get(key);
+      if (shard?.ranges.has(path))
+        await saveShards([[key, omitFile(shard, path)]]);
+    },
     clear() {
       shards.clear();
       urls.clear();

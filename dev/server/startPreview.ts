@@ -1,34 +1,6 @@
-// Builds the dev page for production and serves it with the relay, for tests and benchmarks.
-import { once } from 'node:events';
-import path from 'node:path';
-import httpProxy from '@fastify/http-proxy';
-import fastifyStatic from '@fastify/static';
-import fastify from 'fastify';
-import { LOOPBACK_ADDRESS, readFreePort } from './ports';
-import { runUntilTerminated, spawnExpo, spawnRelay } from './processes';
-
-/** Metro inlines the relay URL and caches the result, so the URL must not contain a port. */
-const RELAY_PATH = '/relay';
+import { runUntilTerminated } from './processes';
+import { servePreview } from './servePreview';
 
 runUntilTerminated(async () => {
-  const pagePort = await readFreePort('PAGE_PORT', 8090);
-  const relayPort = await readFreePort('RELAY_PORT', pagePort + 1);
-  const outputDirectory = path.resolve(`dev/.expo/preview-${pagePort}`);
-
-  const build = spawnExpo(
-    ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
-    {
-      EXPO_PUBLIC_DEV_RELAY_URL: RELAY_PATH,
-    },
-  );
-  await Promise.all([once(build, 'exit'), spawnRelay(relayPort)]);
-
-  const pageUrl = await fastify()
-    .register(fastifyStatic, { root: outputDirectory })
-    .register(httpProxy, {
-      prefix: RELAY_PATH,
-      upstream: `http://${LOOPBACK_ADDRESS}:${relayPort}`,
-    })
-    .listen({ host: LOOPBACK_ADDRESS, port: pagePort });
-  console.log(`The production build is ready at ${pageUrl}`);
+  console.log(`The production build is ready at ${await servePreview()}`);
 });

@@ -56,12 +56,14 @@ export function deriveReviewedAt(
   return after.reviewedAt ?? (wasLastDecision ? toInstant(now) : null);
 }
 
-export interface ReviewFeed {
-  /** Unreviewed screenshots with undecided items: the urgent ones first, each part newest first. */
-  cards: Screenshot[];
+interface ReviewClassification {
+  /** Unreviewed screenshots with an undecided item that is due within a week. */
+  urgentCards: Screenshot[];
+  /** The other unreviewed screenshots with undecided items. */
+  otherCards: Screenshot[];
   /** Unreviewed screenshots with nothing to decide. */
   summaries: Screenshot[];
-  /** The undecided items of `cards`. */
+  /** The undecided items of the cards. */
   undecided: Items;
   /** The past items of every screenshot, reviewed or not. */
   past: Items;
@@ -77,11 +79,11 @@ function isUrgent({ events, tasks }: Items, now: number): boolean {
   );
 }
 
-/** Builds the feed in one pass over `screenshots`, which are given newest first. */
-export function buildReviewFeed(
+/** Every list keeps the order of `screenshots`. */
+export function classifyForReview(
   screenshots: readonly Screenshot[],
   now: number,
-): ReviewFeed {
+): ReviewClassification {
   const startOfToday = toInstant(getTimeOnDay(now));
   const urgentCards: Screenshot[] = [];
   const otherCards: Screenshot[] = [];
@@ -108,7 +110,8 @@ export function buildReviewFeed(
     else otherCards.push(screenshot);
   }
   return {
-    cards: urgentCards.concat(otherCards),
+    urgentCards,
+    otherCards,
     summaries,
     undecided,
     past,

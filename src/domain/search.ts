@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { foldText } from '@snapsprig/contract';
 import type { Screenshot } from './screenshot';
 
@@ -46,6 +47,10 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
+const foldCharacter = weakMapMemoize(
+  (character: string) => foldText(character) || ' ',
+);
+
 /** Splits `text` into runs that do and do not match a term, keeping its original characters. */
 export function splitMatches(
   text: string,
@@ -53,8 +58,8 @@ export function splitMatches(
 ): TextSegment[] {
   // Folding changes lengths, so each character is folded alone, with its combining marks.
   const characters = text.match(/[^][\u0300-\u036f]*/gu) ?? [];
-  const foldedCharacters = characters.map(
-    character => foldText(character) || ' ',
+  const foldedCharacters = characters.map(character =>
+    foldCharacter(character),
   );
   const foldedText = foldedCharacters.join('');
   const characterIndexes = foldedCharacters.flatMap((folded, index) =>

@@ -6,12 +6,17 @@ export type TaskGroupName =
   'overdue' | 'today' | 'upcoming' | 'undated' | 'past' | 'done';
 export type TaskGroups = Record<TaskGroupName, ExtractedTask[]>;
 
-/** Groups `tasks`. Dated groups are sorted by deadline, and the others keep the given order. */
+interface GroupedTask {
+  task: ExtractedTask;
+  /** Zero in the groups that keep the order of their screenshots. */
+  deadline: number;
+}
+
 export function groupTasks(
   tasks: readonly ExtractedTask[],
   now: number,
-): TaskGroups {
-  const groups: TaskGroups = {
+): Record<TaskGroupName, GroupedTask[]> {
+  const groups: Record<TaskGroupName, GroupedTask[]> = {
     overdue: [],
     today: [],
     upcoming: [],
@@ -19,23 +24,26 @@ export function groupTasks(
     past: [],
     done: [],
   };
-  const datedTasks: { task: ExtractedTask; date: string; deadline: number }[] =
-    [];
+  const tomorrow = getTimeOnDay(now, { dayOffset: 1 });
 
   for (const task of tasks) {
+    const addTo = (name: TaskGroupName, deadline = 0) =>
+      groups[name].push({ task, deadline });
     const date = task.due ?? (task.state === 'reminded' ? task.remindAt : null);
-    if (task.state === 'done') groups.done.push(task);
-    else if (isPastTask(task)) groups.past.push(task);
-    else if (date === null) groups.undated.push(task);
-    else datedTasks.push({ task, date, deadline: toEndTimestamp(date) });
-  }
-
-  const tomorrow = getTimeOnDay(now, { dayOffset: 1 });
-  datedTasks.sort((first, second) => first.deadline - second.deadline);
-  for (const { task, date, deadline } of datedTasks) {
-    if (deadline <= now) groups.overdue.push(task);
-    else if (toTimestamp(date) < tomorrow) groups.today.push(task);
-    else groups.upcoming.push(task);
+    if (task.state === 'done') addTo('done');
+    else if (isPastTask(task)) addTo('past');
+    else if (date === null) addTo('undated');
+    else {
+      const deadline = toEndTimestamp(date);
+      if (deadline <= now) addTo('overdue', deadline);
+      else addTo(toTimestamp(date) < tomorrow ? 'today' : 'upcoming', deadline);
+    }
   }
   return groups;
+}
+
+export function sortByDeadline(tasks: readonly GroupedTask[]): ExtractedTask[] {
+  return [...tasks]
+    .sort((first, second) => first.deadline - second.deadline)
+    .map(({ task }) => task);
 }

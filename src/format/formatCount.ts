@@ -1,8 +1,14 @@
 import type { Items } from '../domain/review';
 
+const numberFormat = new Intl.NumberFormat();
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
 /** Formats a count with a regular English noun: `1 event`, `1,200 events`. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Joins the parts that are present. */

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ToneName } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
@@ -15,7 +16,7 @@ export interface ChipProps {
   isLarge?: boolean;
 }
 
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   tone = 'neutral',
   icon,
@@ -40,4 +41,4 @@ export function Chip({
       {trailingIcon && <Icon glyph={trailingIcon} size={14} tone={tone} />}
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import type { ToneName } from '../../theme/tones';
@@ -13,7 +14,7 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Glyph,
   size = 20,
   color = 'text',
@@ -30,4 +31,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

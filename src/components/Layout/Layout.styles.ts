@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { type FlexAlignType, StyleSheet } from 'react-native';
 import { GUTTER } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useTheme';
 
@@ -11,3 +13,8 @@ export const useStyles = createStylesHook(({ colors }) => ({
   spread: { justifyContent: 'space-between' },
   divider: { height: 1, backgroundColor: colors.border },
 }));
+
+export const getFlowStyle = weakMapMemoize(
+  (gap: number, alignItems?: FlexAlignType) =>
+    StyleSheet.create({ flow: { gap, alignItems } }).flow,
+);

@@ -1,7 +1,7 @@
 import { type FlexAlignType, View, type ViewProps } from 'react-native';
 import { GAP } from '../../theme/metrics';
 import { useTextLayout } from '../../theme/useTextLayout';
-import { useStyles } from './Layout.styles';
+import { getFlowStyle, useStyles } from './Layout.styles';
 
 interface ColumnProps extends ViewProps {
   gap?: number;
@@ -28,7 +28,7 @@ export function Column({
   return (
     <View
       style={[
-        { gap, alignItems: align },
+        getFlowStyle(gap, align),
         fill && styles.fill,
         basis !== undefined && [
           styles.wrappingFill,

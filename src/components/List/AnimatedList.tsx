@@ -1,11 +1,25 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, useRef } from 'react';
 import { FlatList } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Collapse } from '../Collapse/Collapse';
 import { type LeavingItem, useLeavingItems } from './useLeavingItems';
 import { useListProps } from './useListProps';
+import { usePagedItems } from './usePagedItems';
 
 /** The height of the mounted rows, as a multiple of the list's own. */
 const WINDOW_SIZE = 3;
+
+interface AnimatedRowProps {
+  entry: LeavingItem<object>;
+  renderContent: () => ReactNode;
+}
+
+const AnimatedRow = memo(
+  function AnimatedRow({ entry, renderContent }: AnimatedRowProps) {
+    return <Collapse isCollapsed={entry.isLeaving}>{renderContent()}</Collapse>;
+  },
+  (previous, next) => shallowEqual(previous.entry, next.entry),
+);
 
 interface AnimatedListProps<Entry> {
   entries: readonly Entry[];
@@ -13,6 +27,7 @@ interface AnimatedListProps<Entry> {
   viewKey: string;
   /** The number of entries that fill the first screen. */
   initialEntryCount: number;
+  /** Must depend on nothing but `entry`: a row renders again only when its fields change. */
   renderEntry: (entry: Entry) => ReactNode;
   header: ReactNode;
   footer?: ReactElement | null;
@@ -32,19 +47,21 @@ export function AnimatedList<Entry extends { key: string }>({
 }: AnimatedListProps<Entry>) {
   const listRef = useRef<FlatList<LeavingItem<Entry>>>(null);
   const listProps = useListProps(listRef, header);
-  const shownEntries = useLeavingItems(entries, viewKey);
+  const { data, ...pagingProps } = usePagedItems(entries);
+  const shownEntries = useLeavingItems(data, viewKey);
   return (
     <FlatList
       ref={listRef}
       data={shownEntries}
       renderItem={({ item }) => (
-        <Collapse isCollapsed={item.isLeaving}>{renderEntry(item)}</Collapse>
+        <AnimatedRow entry={item} renderContent={() => renderEntry(item)} />
       )}
       initialNumToRender={initialEntryCount}
       maxToRenderPerBatch={initialEntryCount}
       windowSize={WINDOW_SIZE}
       ListFooterComponent={footer}
       {...listProps}
+      {...pagingProps}
     />
   );
 }

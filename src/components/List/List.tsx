@@ -3,7 +3,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
+import {
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useListProps } from './useListProps';
 
@@ -20,27 +26,34 @@ function Cell({ onLayout, ...props }: ViewProps) {
   return <View {...props} onLayout={event => handlerRef.current?.(event)} />;
 }
 
+/** Enough rows to fill a phone's screen. */
+const FIRST_PAINT_ROW_COUNT = 7;
+
 interface ListProps<Item> extends FlashListProps<Item> {
+  data: readonly Item[];
   header?: ReactNode;
-  /** The list returns to its top when this value changes. */
-  scrollResetKey?: string;
+  /** When this value changes, the list returns to its top and paints its first rows first. */
+  viewKey?: string;
 }
 
 /** A list that recycles its rows, for browsing thousands of them at speed. */
 export function List<Item>({
+  data,
   header,
-  scrollResetKey,
+  onEndReached,
+  viewKey = '',
   ...props
 }: ListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const listProps = useListProps(listRef, header);
-  useEffect(
-    () => listRef.current?.scrollToTop({ animated: false }),
-    [scrollResetKey],
-  );
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [viewKey]);
+  const isFirstPaint =
+    useDeferredValue<string | null>(viewKey, null) !== viewKey;
   return (
     <FlashList
       ref={listRef}
+      data={isFirstPaint ? data.slice(0, FIRST_PAINT_ROW_COUNT) : data}
+      onEndReached={isFirstPaint ? null : onEndReached}
       CellRendererComponent={Cell}
       maintainVisibleContentPosition={{ disabled: true }}
       {...listProps}

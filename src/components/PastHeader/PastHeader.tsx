@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { countItems, type Items } from '../../domain/review';
-import { formatCount } from '../../format/formatCount';
+import { formatNumber, formatCount } from '../../format/formatCount';
 import { useDecide } from '../../hooks/useDecide';
 import { createDecision } from '../../interactions/decisions';
 import { dismissPastItems } from '../../store/review/reviewThunks';
@@ -14,7 +14,7 @@ import { Touchable } from '../Touchable/Touchable';
 interface PastHeaderProps {
   items: Items;
   isExpanded: boolean;
-  onToggle: () => void;
+  onToggle: (isExpanded: boolean) => void;
 }
 
 /** Heads the collapsed section of ended events and stale tasks. */
@@ -26,13 +26,13 @@ export function PastHeader({ items, isExpanded, onToggle }: PastHeaderProps) {
       <Touchable
         aria-label={`Past ${itemCount}`}
         aria-expanded={isExpanded}
-        onPress={onToggle}
+        onPress={() => onToggle(!isExpanded)}
       >
         <Row gap={6}>
           <Icon glyph={isExpanded ? ChevronDown : ChevronRight} />
           <Text variant="section">Past</Text>
           <Text variant="section" color="secondaryText">
-            {itemCount.toLocaleString()}
+            {formatNumber(itemCount)}
           </Text>
         </Row>
       </Touchable>

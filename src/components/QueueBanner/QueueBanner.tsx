@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, View } from 'react-native';
-import { formatCount } from '../../format/formatCount';
+import { formatNumber, formatCount } from '../../format/formatCount';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRunThunk } from '../../hooks/useRunThunk';
 import { selectEntitlementStatus } from '../../store/entitlement/entitlementSelectors';
@@ -91,7 +91,7 @@ export function QueueBanner({ isOnRecord }: QueueBannerProps) {
     <Row wrap gap={8} style={styles.banner}>
       <ActivityIndicator aria-hidden color={colors.primary} />
       <Text variant="label" color="primary">
-        {queuedCount.toLocaleString()} processing
+        {formatNumber(queuedCount)} processing
       </Text>
       <View
         accessible

@@ -3,6 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import type { ExtractedTask } from '../../domain/screenshot';
 import { useDecide } from '../../hooks/useDecide';
 import {
@@ -26,7 +27,11 @@ interface TaskRowProps {
   source?: { title: string; onPress: () => void };
 }
 
-export function TaskRow({ task, isExpanded, source }: TaskRowProps) {
+export const TaskRow = memo(function TaskRow({
+  task,
+  isExpanded,
+  source,
+}: TaskRowProps) {
   const decide = useDecide();
   const isDone = task.state === 'done';
   const isReminded = task.state === 'reminded';
@@ -94,4 +99,4 @@ export function TaskRow({ task, isExpanded, source }: TaskRowProps) {
       )}
     </Column>
   );
-}
+});

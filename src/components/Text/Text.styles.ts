@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { TYPOGRAPHY } from '../../theme/typography';
+import { createStylesHook } from '../../theme/useTheme';
 
 export const styles = StyleSheet.create({
   ...TYPOGRAPHY,
@@ -7,3 +8,10 @@ export const styles = StyleSheet.create({
   base: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
 });
+
+/** Registered styles are much cheaper to render than inline ones. */
+export const useColorStyles = createStylesHook(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);

@@ -5,8 +5,7 @@ import {
 import type { ColorName } from '../../theme/colors';
 import type { TextVariant } from '../../theme/typography';
 import { MAX_FONT_SCALE } from '../../theme/useTextLayout';
-import { useTheme } from '../../theme/useTheme';
-import { styles } from './Text.styles';
+import { styles, useColorStyles } from './Text.styles';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,7 +20,7 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -29,7 +28,7 @@ export function Text({
         styles.base,
         styles[variant],
         isCentered && styles.centered,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
       {...props}

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import type { Screenshot } from '../../domain/screenshot';
 import { useServices } from '../../hooks/useServices';
@@ -25,21 +25,25 @@ export function Thumbnail({
   const uri = thumbnail
     ? imageStore.resolveUri(thumbnail)
     : photoLibrary.resolveUri(assetId);
+  // The text of a list paints first, and its images follow.
+  const deferredUri = useDeferredValue<string | null>(uri, null);
   return (
     <View aria-hidden style={[styles.frame, { width, aspectRatio }]}>
       {uri === failedUri ? (
         <Icon glyph={ImageOff} color="secondaryText" />
       ) : (
-        <Image
-          source={{ uri }}
-          alt=""
-          cachePolicy="memory"
-          contentFit="cover"
-          contentPosition={{ top: '12%' }}
-          recyclingKey={assetId}
-          onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
-        />
+        deferredUri !== null && (
+          <Image
+            source={deferredUri === uri ? { uri } : null}
+            alt=""
+            cachePolicy="memory"
+            contentFit="cover"
+            contentPosition={{ top: '12%' }}
+            recyclingKey={assetId}
+            onError={() => setFailedUri(uri)}
+            style={StyleSheet.absoluteFill}
+          />
+        )
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import { useCallback, useMemo } from 'react';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { TabHeader } from '../../components/Header/TabHeader';
 import { List } from '../../components/List/List';
+import { usePagedItems } from '../../components/List/usePagedItems';
 import { QueueBanner } from '../../components/QueueBanner/QueueBanner';
 import { QuotaBadge } from '../../components/QuotaBadge/QuotaBadge';
 import { Screen } from '../../components/Screen/Screen';
@@ -52,6 +53,8 @@ export function LibraryScreen({
     [category, screenshots],
   );
 
+  const pagedScreenshots = usePagedItems(visibleScreenshots);
+
   const header = (
     <>
       <TabHeader
@@ -95,7 +98,8 @@ export function LibraryScreen({
   return (
     <Screen>
       <List
-        data={visibleScreenshots}
+        {...pagedScreenshots}
+        viewKey={category ?? 'all'}
         keyExtractor={getKey}
         renderItem={renderRow}
         header={header}

@@ -35,15 +35,15 @@ export function ReviewScreen() {
       case 'card':
         return <ReviewCard screenshotId={entry.screenshotId} />;
       case 'summaries-heading':
-        return <SummariesHeader screenshots={summaries} />;
+        return <SummariesHeader screenshots={entry.screenshots} />;
       case 'status':
         return <ReviewStatus />;
       case 'past-heading':
         return (
           <PastHeader
-            items={past}
-            isExpanded={isPastExpanded}
-            onToggle={() => setIsPastExpanded(!isPastExpanded)}
+            items={entry.items}
+            isExpanded={entry.isExpanded}
+            onToggle={setIsPastExpanded}
           />
         );
       default:

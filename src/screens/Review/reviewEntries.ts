@@ -1,14 +1,17 @@
 import type { SegmentPosition } from '../../components/CardSegment/CardSegment';
-import { countItems, type ReviewFeed } from '../../domain/review';
+import { countItems, type Items } from '../../domain/review';
 import type {
   ExtractedEvent,
   ExtractedTask,
   Screenshot,
 } from '../../domain/screenshot';
+import type { ReviewFeed } from '../../store/review/reviewSelectors';
 
 export type ReviewEntry = { key: string } & SegmentPosition &
   (
-    | { kind: 'hero' | 'summaries-heading' | 'status' | 'past-heading' }
+    | { kind: 'hero' | 'status' }
+    | { kind: 'summaries-heading'; screenshots: Screenshot[] }
+    | { kind: 'past-heading'; items: Items; isExpanded: boolean }
     | { kind: 'card'; screenshotId: string }
     | { kind: 'summary'; screenshot: Screenshot }
     | { kind: 'past-event'; event: ExtractedEvent }
@@ -34,7 +37,11 @@ export function buildReviewEntries(
   for (const { id } of cards)
     entries.push({ kind: 'card', key: id, screenshotId: id });
   if (summaries.length > 0)
-    entries.push({ kind: 'summaries-heading', key: 'summaries' });
+    entries.push({
+      kind: 'summaries-heading',
+      key: 'summaries',
+      screenshots: summaries,
+    });
   appendSegments(
     summaries.map(screenshot => ({
       kind: 'summary',
@@ -44,7 +51,13 @@ export function buildReviewEntries(
   );
   // The status follows the cards, so that its changes in height never move them.
   entries.push({ kind: 'status', key: 'status' });
-  if (countItems(past) > 0) entries.push({ kind: 'past-heading', key: 'past' });
+  if (countItems(past) > 0)
+    entries.push({
+      kind: 'past-heading',
+      key: 'past',
+      items: past,
+      isExpanded: isPastExpanded,
+    });
   if (isPastExpanded) {
     appendSegments([
       ...past.events.map((event): ReviewEntry => ({

@@ -1,42 +1,45 @@
 import { useState } from 'react';
 
-interface Ordering<Item> {
-  source: readonly Item[];
-  isLocked: boolean;
-  /** The position of every item seen since the order was locked, so that Undo restores it. */
-  ranks: ReadonlyMap<string, number>;
-  ordered: Item[];
-}
+type Ranks = ReadonlyMap<string, number>;
 
-function createOrdering<Item extends { id: string }>(
-  source: readonly Item[],
-  isLocked: boolean,
-  previous?: Ordering<Item>,
-): Ordering<Item> {
-  const ranks = new Map(isLocked && previous?.isLocked ? previous.ranks : []);
-  const slots: (Item | undefined)[] = new Array<undefined>(ranks.size);
-  for (const item of source) {
-    const rank = ranks.get(item.id) ?? ranks.size;
-    ranks.set(item.id, rank);
-    slots[rank] = item;
+const NO_RANKS: Ranks = new Map();
+
+/** Sorts `items` by rank, and ranks those that have none after all others. */
+function sortByRank<Item extends { id: string }>(
+  items: readonly Item[],
+  knownRanks: Ranks,
+) {
+  const slots: (Item | undefined)[] = new Array<undefined>(knownRanks.size);
+  let extendedRanks: Map<string, number> | undefined;
+  for (const item of items) {
+    const rank = knownRanks.get(item.id);
+    if (rank === undefined)
+      (extendedRanks ??= new Map(knownRanks)).set(item.id, slots.length);
+    slots[rank ?? slots.length] = item;
   }
   return {
-    source,
-    isLocked,
-    ranks,
     ordered: slots.filter(item => item !== undefined),
+    ranks: extendedRanks ?? knownRanks,
   };
 }
 
-/** While `isLocked`, keeps `items` in the order in which they appeared, with new ones at the end. */
+/**
+ * While `isLocked`, keeps `items` in the order in which they appeared: a new one goes to the end,
+ * and one that Undo brings back returns to its position.
+ */
 export function useStableOrder<Item extends { id: string }>(
-  items: readonly Item[],
+  items: Item[],
   isLocked: boolean,
 ): Item[] {
-  const [ordering, setOrdering] = useState(() =>
-    createOrdering(items, isLocked),
-  );
-  if (ordering.source !== items || ordering.isLocked !== isLocked)
-    setOrdering(createOrdering(items, isLocked, ordering));
+  const createOrdering = (ranks: Ranks) => ({
+    items,
+    isLocked,
+    ...(isLocked
+      ? sortByRank(items, ranks)
+      : { ordered: items, ranks: NO_RANKS }),
+  });
+  const [ordering, setOrdering] = useState(() => createOrdering(NO_RANKS));
+  if (ordering.items !== items || ordering.isLocked !== isLocked)
+    setOrdering(createOrdering(ordering.ranks));
   return ordering.ordered;
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { StackHeader } from '../../components/Header/StackHeader';
 import { Column } from '../../components/Layout/Layout';
 import { List } from '../../components/List/List';
+import { usePagedItems } from '../../components/List/usePagedItems';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenshotRow } from '../../components/ScreenshotRow/ScreenshotRow';
 import { SearchField } from '../../components/SearchField/SearchField';
@@ -28,10 +29,11 @@ const SearchResults = memo(function SearchResults({
     () => searchScreenshots(screenshots, terms),
     [screenshots, terms],
   );
+  const pagedResults = usePagedItems(results);
   return (
     <List
-      data={results}
-      scrollResetKey={query}
+      {...pagedResults}
+      viewKey={query}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <ScreenshotRow screenshot={item} terms={terms} />

@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { SourcedTaskRow } from '../../components/TaskRow/SourcedTaskRow';
 import { Text } from '../../components/Text/Text';
 import type { TaskGroups } from '../../domain/taskGroups';
-import { joinParts } from '../../format/formatCount';
+import { formatNumber, joinParts } from '../../format/formatCount';
 import { useAddScreenshotsAction } from '../../hooks/useAddScreenshotsAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectTaskGroups } from '../../store/review/reviewSelectors';
@@ -66,9 +66,9 @@ export function TasksScreen() {
       case 'past-heading':
         return (
           <PastHeader
-            items={{ events: [], tasks: groups.past }}
-            isExpanded={isPastExpanded}
-            onToggle={() => setIsPastExpanded(!isPastExpanded)}
+            items={{ events: [], tasks: entry.tasks }}
+            isExpanded={entry.isExpanded}
+            onToggle={setIsPastExpanded}
           />
         );
     }
@@ -79,12 +79,12 @@ export function TasksScreen() {
       <TabHeader title="Tasks" caption={formatCaption(groups)} />
       <Row role="radiogroup" aria-label="Show" wrap gap={8}>
         <FilterChip
-          label={`Open ${counts.open.toLocaleString()}`}
+          label={`Open ${formatNumber(counts.open)}`}
           isSelected={filter === 'open'}
           onPress={() => setFilter('open')}
         />
         <FilterChip
-          label={`Done ${counts.done.toLocaleString()}`}
+          label={`Done ${formatNumber(counts.done)}`}
           isSelected={filter === 'done'}
           onPress={() => setFilter('done')}
         />

@@ -6,7 +6,7 @@ export type TaskFilter = 'open' | 'done';
 
 export type TaskEntry = { key: string } & (
   | { kind: 'heading'; title: string }
-  | { kind: 'past-heading' }
+  | { kind: 'past-heading'; tasks: ExtractedTask[]; isExpanded: boolean }
   | ({ kind: 'task'; task: ExtractedTask } & SegmentPosition)
 );
 
@@ -55,7 +55,12 @@ export function buildTaskEntries(
 
   const entries = OPEN_GROUP_NAMES.flatMap(buildGroup);
   if (groups.past.length > 0)
-    entries.push({ kind: 'past-heading', key: 'past' });
+    entries.push({
+      kind: 'past-heading',
+      key: 'past',
+      tasks: groups.past,
+      isExpanded: isPastExpanded,
+    });
   return isPastExpanded
     ? entries.concat(buildRows(groups.past, false))
     : entries;

@@ -1,16 +1,15 @@
 import { isInQueue, type Screenshot } from '../../domain/screenshot';
 import { grantsAccess } from '../../services/Permissions';
 import { createAppSelector } from '../createAppSelector';
-import { selectScreenshots } from '../library/librarySlice';
+import { createFilterSelector } from '../library/createChunkedSelector';
 import { updateScreenshots } from '../library/saveScreenshots';
 import { selectQueueStatus } from '../queue/queueSelectors';
 import { saveSettings } from '../settings/saveSettings';
 import type { AppThunk, AsyncThunk, RootState } from '../types';
 import { removeFromPhotos } from './removeFromPhotos';
 
-const selectCleanupPending = createAppSelector(
-  [selectScreenshots],
-  screenshots => screenshots.filter(({ isCleanupPending }) => isCleanupPending),
+const selectCleanupPending = createFilterSelector(
+  ({ isCleanupPending }) => isCleanupPending,
 );
 
 const selectCleanupBatch = createAppSelector([selectCleanupPending], pending =>

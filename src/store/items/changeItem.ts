@@ -76,7 +76,7 @@ export const changeItem =
 
       const synced = await dispatch(
         kind.syncDevice({ screenshot, before, after, saveIntent }),
-      ).finally(() => dispatch(invalidateTags(['Calendar'])));
+      );
       dispatch(
         updateScreenshot(screenshotId, current => {
           // A result that arrived in between can have brought items to review.
@@ -98,6 +98,7 @@ export const changeItem =
           };
         }),
       );
+      dispatch(invalidateTags(['Calendar']));
       return changeItem(kind, { id, screenshotId }, () => stored, {
         index,
         screenshot,

@@ -1,25 +1,24 @@
 import { holdsLastCopy, type Screenshot } from '../../domain/screenshot';
 import { createAppSelector } from '../createAppSelector';
 import type { RootState } from '../types';
+import { createFilterSelector } from './createChunkedSelector';
 import { selectScreenshots } from './librarySlice';
 
-const createIndexSelector = (key: 'id' | 'assetId') =>
-  createAppSelector([selectScreenshots], screenshots => {
-    const index = new Map<string, Screenshot>();
-    for (const screenshot of screenshots)
-      index.set(screenshot[key], screenshot);
-    return index;
-  });
+export function selectScreenshot(
+  { library }: RootState,
+  id: string,
+): Screenshot | undefined {
+  return library.screenshots[library.indexesById[id] ?? -1];
+}
 
-const selectScreenshotsById = createIndexSelector('id');
-export const selectScreenshotsByAssetId = createIndexSelector('assetId');
-
-export const selectScreenshot = (state: RootState, id: string) =>
-  selectScreenshotsById(state).get(id);
-
-export const selectFailedScreenshots = createAppSelector(
+export const selectScreenshotsByAssetId = createAppSelector(
   [selectScreenshots],
-  screenshots => screenshots.filter(({ status }) => status === 'failed'),
+  screenshots =>
+    new Map(screenshots.map(screenshot => [screenshot.assetId, screenshot])),
+);
+
+export const selectFailedScreenshots = createFilterSelector(
+  ({ status }) => status === 'failed',
 );
 
 export const selectLastCopyCount = (state: RootState) =>

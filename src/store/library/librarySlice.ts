@@ -3,6 +3,7 @@ import {
   freeze,
   original,
   type PayloadAction,
+  prepareAutoBatched,
 } from '@reduxjs/toolkit';
 import {
   compareNewestFirst,
@@ -14,46 +15,51 @@ import { storageCleared, storageLoaded } from '../storageActions';
 interface LibraryState {
   /** Newest first. */
   screenshots: Screenshot[];
+  indexesById: Record<string, number>;
   /** The number of stored values that this launch could not read. */
   unreadableCount: number;
 }
 
-const initialState: LibraryState = { screenshots: [], unreadableCount: 0 };
+const initialState: LibraryState = {
+  screenshots: [],
+  indexesById: {},
+  unreadableCount: 0,
+};
 
-/**
- * Replaces the array without drafting it. The shallow `freeze` also keeps Immer from walking every
- * record, which would cost more than all the rest of a change.
- */
-function replaceScreenshots(
-  state: LibraryState,
-  getReplacement: (screenshots: Screenshot[]) => Screenshot[],
-): void {
-  state.screenshots = freeze(getReplacement(original(state).screenshots));
+/** Reducers read the undrafted state, and a shallow `freeze` keeps Immer from walking every record. */
+function setScreenshots(state: LibraryState, screenshots: Screenshot[]): void {
+  const indexesById: Record<string, number> = {};
+  screenshots.forEach(({ id }, index) => (indexesById[id] = index));
+  state.screenshots = freeze(screenshots);
+  state.indexesById = freeze(indexesById);
 }
 
 export const librarySlice = createSlice({
   name: 'library',
   initialState,
   reducers: {
-    screenshotsSaved(state, { payload }: PayloadAction<Screenshot[]>) {
-      replaceScreenshots(state, screenshots => {
-        const unplaced = new Map(
-          payload.map(screenshot => [screenshot.id, screenshot]),
-        );
-        const updated = screenshots.map(screenshot => {
-          const replacement = unplaced.get(screenshot.id);
-          if (replacement) unplaced.delete(screenshot.id);
-          return replacement ?? screenshot;
-        });
-        return unplaced.size === 0
-          ? updated
-          : [...unplaced.values(), ...updated].sort(compareNewestFirst);
-      });
+    screenshotsSaved: {
+      // The saves of one frame share a render.
+      prepare: prepareAutoBatched<Screenshot[]>(),
+      reducer(state, { payload }: PayloadAction<Screenshot[]>) {
+        const { screenshots, indexesById } = original(state);
+        const updated = [...screenshots];
+        const added: Screenshot[] = [];
+        for (const screenshot of payload) {
+          const index = indexesById[screenshot.id];
+          if (index === undefined) added.push(screenshot);
+          else updated[index] = screenshot;
+        }
+        if (added.length === 0) state.screenshots = freeze(updated);
+        else
+          setScreenshots(state, added.concat(updated).sort(compareNewestFirst));
+      },
     },
     screenshotsRemoved(state, { payload }: PayloadAction<Screenshot[]>) {
       const removedIds = new Set(payload.map(({ id }) => id));
-      replaceScreenshots(state, screenshots =>
-        screenshots.filter(({ id }) => !removedIds.has(id)),
+      setScreenshots(
+        state,
+        original(state).screenshots.filter(({ id }) => !removedIds.has(id)),
       );
     },
     unreadableDataAcknowledged(state) {
@@ -63,7 +69,8 @@ export const librarySlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(storageLoaded, (state, { payload }) => {
-        replaceScreenshots(state, () =>
+        setScreenshots(
+          state,
           payload.screenshots
             .map(requeueInterruptedJob)
             .sort(compareNewestFirst),

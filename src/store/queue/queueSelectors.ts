@@ -7,7 +7,7 @@ import {
   selectIsRenewalUnknown,
   selectRemainingQuota,
 } from '../entitlement/entitlementSelectors';
-import { selectScreenshots } from '../library/librarySlice';
+import { createFilterSelector } from '../library/createChunkedSelector';
 import type { RootState } from '../types';
 import type { PauseReason } from './queueSlice';
 
@@ -16,10 +16,7 @@ const CONCURRENCY: Record<Tier, number> = { standard: 2, fast: 4 };
 export const selectTier = (state: RootState): Tier =>
   selectIsPro(state) ? 'fast' : 'standard';
 
-export const selectQueuedScreenshots = createAppSelector(
-  [selectScreenshots],
-  screenshots => screenshots.filter(isInQueue),
-);
+export const selectQueuedScreenshots = createFilterSelector(isInQueue);
 
 export const selectQueuedCount = (state: RootState) =>
   selectQueuedScreenshots(state).length;

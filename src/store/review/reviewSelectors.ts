@@ -1,47 +1,85 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getDuplicateKey } from '../../domain/conflicts';
-import { buildReviewFeed } from '../../domain/review';
+import { classifyForReview } from '../../domain/review';
 import type { ExtractedEvent } from '../../domain/screenshot';
-import { groupTasks } from '../../domain/taskGroups';
-import { createAppSelector } from '../createAppSelector';
-import { selectNow } from '../device/deviceSlice';
-import { selectScreenshots } from '../library/librarySlice';
+import {
+  groupTasks,
+  sortByDeadline,
+  type TaskGroupName,
+  type TaskGroups,
+} from '../../domain/taskGroups';
+import {
+  concatParts,
+  createChunkedSelector,
+} from '../library/createChunkedSelector';
 import type { RootState } from '../types';
 
-export const selectReviewFeed = createAppSelector(
-  [selectScreenshots, selectNow],
-  buildReviewFeed,
+export const selectReviewFeed = createChunkedSelector(
+  classifyForReview,
+  parts => ({
+    cards: concatParts(parts, part => part.urgentCards).concat(
+      concatParts(parts, part => part.otherCards),
+    ),
+    summaries: concatParts(parts, part => part.summaries),
+    undecided: {
+      events: concatParts(parts, part => part.undecided.events),
+      tasks: concatParts(parts, part => part.undecided.tasks),
+    },
+    past: {
+      events: concatParts(parts, part => part.past.events),
+      tasks: concatParts(parts, part => part.past.tasks),
+    },
+    reviewedTodayCount: parts.reduce(
+      (count, part) => count + part.reviewedTodayCount,
+      0,
+    ),
+  }),
 );
+
+export type ReviewFeed = ReturnType<typeof selectReviewFeed>;
 
 export function selectReviewCount(state: RootState): number {
   const { cards, summaries } = selectReviewFeed(state);
   return cards.length + summaries.length;
 }
 
-export const selectTaskGroups = createAppSelector(
-  [selectScreenshots, selectNow],
+export const selectTaskGroups = createChunkedSelector(
   (screenshots, now) =>
     groupTasks(
       screenshots.flatMap(({ tasks }) => tasks),
       now,
     ),
-);
-
-const getCachedDuplicateKey = weakMapMemoize(getDuplicateKey);
-
-const selectAddedEventKeys = createAppSelector(
-  [selectScreenshots],
-  screenshots => {
-    const keys = new Set<string>();
-    for (const { events } of screenshots) {
-      for (const event of events)
-        if (event.state === 'added') keys.add(getCachedDuplicateKey(event));
-    }
-    return keys;
+  (parts): TaskGroups => {
+    const joinGroup = (name: TaskGroupName) =>
+      sortByDeadline(concatParts(parts, part => part[name]));
+    return {
+      overdue: joinGroup('overdue'),
+      today: joinGroup('today'),
+      upcoming: joinGroup('upcoming'),
+      undated: joinGroup('undated'),
+      past: joinGroup('past'),
+      done: joinGroup('done'),
+    };
   },
 );
 
+const selectAddedEventKeys = createChunkedSelector(
+  screenshots =>
+    new Set(
+      screenshots.flatMap(({ events }) =>
+        events.filter(({ state }) => state === 'added').map(getDuplicateKey),
+      ),
+    ),
+  keySets => keySets,
+);
+
 /** Tells whether an event with the same title and start as the pending `event` has been added. */
-export const selectIsAlreadyAdded = (state: RootState, event: ExtractedEvent) =>
-  event.state === 'pending' &&
-  selectAddedEventKeys(state).has(getCachedDuplicateKey(event));
+export function selectIsAlreadyAdded(
+  state: RootState,
+  event: ExtractedEvent,
+): boolean {
+  const key = getDuplicateKey(event);
+  return (
+    event.state === 'pending' &&
+    selectAddedEventKeys(state).some(keys => keys.has(key))
+  );
+}

@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { Button } from '../../../components/Button/Button';
 import { Hero } from '../../../components/Hero/Hero';
 import { Text } from '../../../components/Text/Text';
-import { formatItemCounts } from '../../../format/formatCount';
+import { formatNumber, formatItemCounts } from '../../../format/formatCount';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import {
   selectReviewCount,
@@ -19,7 +19,7 @@ export function ReviewPrompt() {
   if (reviewCount === 0) return null;
   return (
     <Hero
-      title={`${reviewCount.toLocaleString()} to review`}
+      title={`${formatNumber(reviewCount)} to review`}
       accessory={
         <Button
           label="Review"

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button/Button';
 import { Row } from '../../../components/Layout/Layout';
 import { Text } from '../../../components/Text/Text';
 import type { PhotoAsset } from '../../../domain/photoAsset';
+import { formatNumber } from '../../../format/formatCount';
 import { useAvailableQuota } from '../../../hooks/useAvailableQuota';
 import { useProcessAssets } from '../../../hooks/useProcessAssets';
 import { returnToLibrary } from '../../../navigation/routes';
@@ -40,7 +41,7 @@ export function ProcessBar({ assets, onDeselect }: ProcessBarProps) {
         label={
           assets.length === 0
             ? 'Select screenshots'
-            : `Process ${assets.length.toLocaleString()}`
+            : `Process ${formatNumber(assets.length)}`
         }
         isLarge
         disabled={assets.length === 0}

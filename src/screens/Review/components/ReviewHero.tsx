@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button/Button';
 import { Hero } from '../../../components/Hero/Hero';
 import { Column } from '../../../components/Layout/Layout';
 import { Text } from '../../../components/Text/Text';
-import { formatItemCounts } from '../../../format/formatCount';
+import { formatNumber, formatItemCounts } from '../../../format/formatCount';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useDecide } from '../../../hooks/useDecide';
 import {
@@ -23,7 +23,7 @@ export function ReviewHero() {
   return (
     <Column style={styles.block}>
       <Hero
-        title={`${reviewCount.toLocaleString()} to review`}
+        title={`${formatNumber(reviewCount)} to review`}
         accessory={
           <ProgressRing
             doneCount={reviewedTodayCount}
