@@ -5,9 +5,9 @@ import { prepareUploads } from '../../relay/evaluation/prepareUploads';
 import { requestExtraction } from '../../relay/evaluation/requestExtraction';
 import { createImage } from './support/extractRequest';
 import {
-  createCheckbox,
   createHeading,
   createLabels,
+  createListItem,
   createMessages,
   renderScreenshot,
   type RowInput,
@@ -175,9 +175,10 @@ describe('dates', () => {
   });
 
   test.each([
-    ['03/06/2027', 'en-US', '2027-03-06', []],
-    ['03/06/2027', 'en-GB', '2027-06-03', []],
-    ['03/06/2027', 'en-CA', '2027-03-06', ['date_order']],
+    ['03/06/2027', 'en-US', '2027-03-06', ['date_order']],
+    ['03/06/2027', 'en-GB', '2027-06-03', ['date_order']],
+    ['13/06/2027', 'en-US', '2027-06-13', []],
+    ['06/06/2027', 'en-US', '2027-06-06', []],
     ['Thursday 03/06/2027', 'en-US', '2027-06-03', []],
   ])('reads "%s" in %s as %s', async (text, locale, start, dateAmbiguities) => {
     const { events } = await extractRows(
@@ -185,6 +186,29 @@ describe('dates', () => {
       { locale },
     );
     expect(events).toMatchObject([{ start, dateAmbiguities }]);
+  });
+
+  test.each([
+    ['another date', 'Spring concert', 'Booked on 29/12/2026'],
+    ['the language', 'Konzert', 'Mit dem Chor und der Band'],
+  ])('settles the date order by %s', async (_, heading, text) => {
+    const { events } = await extractRows([
+      createHeading(heading),
+      '03/06/2027',
+      text,
+    ]);
+    expect(events).toMatchObject([
+      { start: '2027-06-03', dateAmbiguities: [] },
+    ]);
+  });
+
+  test('starts an event at the show, and not at admission', async () => {
+    const { events } = await extractRows([
+      createHeading('Spring concert'),
+      'June 3',
+      'Doors 7pm, show 8pm',
+    ]);
+    expect(events).toMatchObject([{ start: '2027-06-03T20:00:00' }]);
   });
 });
 
@@ -203,6 +227,24 @@ describe('chats', () => {
         dateAmbiguities: [],
       },
     ]);
+  });
+
+  test('moves a plan to the last day of a counterproposal', async () => {
+    const { events } = await extractChat(
+      'Dinner on Friday at 7?',
+      'Friday is bad, how about Saturday?',
+      'Sounds good',
+    );
+    expect(events).toMatchObject([{ start: '2027-01-09T19:00:00' }]);
+  });
+
+  test.each([
+    ['Please download the workbook before the', 'Download the workbook', null],
+    ['The rent is due tomorrow', 'Pay the rent', '2027-01-08'],
+    ['Your passport expires on March 3', 'Renew your passport', '2027-03-03'],
+  ])('words the task of "%s"', async (message, text, due) => {
+    const { tasks } = await extractChat('Good morning', 'Hi there', message);
+    expect(tasks).toMatchObject([{ text, due }]);
   });
 
   test('drops a cancelled plan', async () => {
@@ -287,9 +329,9 @@ describe('layouts', () => {
     expect(
       await extractRows([
         createHeading('Errands'),
-        createCheckbox('Oat milk'),
-        createCheckbox('Buy stamps', 'filled'),
-        createCheckbox('Call the vet tomorrow at 9am'),
+        createListItem('emptyCheckbox', 'Oat milk'),
+        createListItem('filledCheckbox', 'Buy stamps'),
+        createListItem('emptyCheckbox', 'Call the vet tomorrow at 9am'),
       ]),
     ).toMatchObject({
       category: 'reminder',
@@ -298,6 +340,47 @@ describe('layouts', () => {
         { text: 'Oat milk', due: null },
         { text: 'Call the vet', due: '2027-01-08T09:00:00' },
       ],
+    });
+  });
+
+  test('lists the open items of a typed checklist', async () => {
+    const { tasks } = await extractRows([
+      createHeading('Camping'),
+      '[ ] Sleeping bags',
+      '[x] Trail map',
+      '[ ] Propane',
+    ]);
+    expect(tasks).toMatchObject([
+      { text: 'Sleeping bags' },
+      { text: 'Propane' },
+    ]);
+  });
+
+  test.each(['avatar', 'accentBar', 'outline'] as const)(
+    'reads both lines of a list item with an %s',
+    async graphic => {
+      const { keywords } = await extractRows([
+        createListItem(graphic, 'Marguerite Olsen\nPostcard received'),
+      ]);
+      expect(keywords.toSorted()).toEqual([
+        'Marguerite',
+        'Olsen',
+        'Postcard',
+        'received',
+      ]);
+    },
+  );
+
+  test('does not repeat the title in the summary', async () => {
+    expect(
+      await extractRows(
+        [createHeading('Haircut booked'), 'March 20 at 16:00'],
+        { locale: 'en-GB' },
+      ),
+    ).toMatchObject({
+      title: 'Haircut booked',
+      summary: 'On 20 March at 16:00.',
+      events: [{ title: 'Haircut' }],
     });
   });
 

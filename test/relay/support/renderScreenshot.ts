@@ -16,12 +16,23 @@ const STYLES = {
   label: { fontSize: 23, color: '#666666', gapBelow: 16 },
 };
 
+/** SVG shapes, relative to a row whose text starts at x = 64. */
+const GRAPHICS = {
+  emptyCheckbox:
+    '<rect y="-5" width="34" height="34" rx="5" stroke="#555" stroke-width="4" fill="none"/>',
+  filledCheckbox: '<rect y="-5" width="38" height="38" rx="5" fill="#555"/>',
+  avatar: '<circle cx="14" cy="34" r="34" fill="#b4532a"/>',
+  accentBar: '<rect x="40" width="8" height="70" fill="#1976d2"/>',
+  outline:
+    '<rect x="44" y="-18" width="420" height="104" rx="8" stroke="#555" stroke-width="3" fill="none"/>',
+};
+
 interface Row {
   /** Several cells divide the width equally. */
   cells: string[];
   style?: keyof typeof STYLES;
   bubbleSide?: 'left' | 'right';
-  checkbox?: 'empty' | 'filled';
+  graphic?: keyof typeof GRAPHICS;
 }
 
 /** A string is a row of body text, and an array of strings a row of several cells. */
@@ -37,10 +48,10 @@ export const createLabels = (...cells: string[]): Row => ({
   style: 'label',
 });
 
-export const createCheckbox = (
-  text: string,
-  checkbox: Row['checkbox'] = 'empty',
-): Row => ({ cells: [text], checkbox });
+export const createListItem = (graphic: Row['graphic'], text: string): Row => ({
+  cells: [text],
+  graphic,
+});
 
 /** The bubbles alternate between the two sides. */
 export const createMessages = (...texts: string[]) =>
@@ -92,13 +103,13 @@ export async function renderScreenshot(rows: RowInput[]): Promise<Buffer> {
         shapes.push(
           `<rect x="${left}" y="${top}" width="${width}" height="${height}" rx="20" fill="#d5e3f7"/>`,
         );
-      if (row.checkbox)
+      if (row.graphic)
         shapes.push(
-          `<rect x="${left}" y="${top - 5}" width="34" height="34" rx="5" stroke="#555" stroke-width="4" fill="${row.checkbox === 'empty' ? 'none' : '#555'}"/>`,
+          `<g transform="translate(${left} ${top})">${GRAPHICS[row.graphic]}</g>`,
         );
       texts.push({
         input: data,
-        left: left + (row.checkbox ? 64 : padding),
+        left: left + (row.graphic ? 64 : padding),
         top: top + padding,
       });
       rowHeight = Math.max(rowHeight, height);

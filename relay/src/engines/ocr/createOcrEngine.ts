@@ -1,9 +1,8 @@
 import { availableParallelism } from 'node:os';
 import type { ExtractionEngine } from '../ExtractionEngine';
-import { createPage } from './interpretation/createPage';
-import { interpretPage } from './interpretation/interpretPage';
+import { interpretPage } from './interpretPage';
 import { getLocaleLanguage } from './language';
-import { analyzeLayout } from './layout/analyzeLayout';
+import { createPage } from './page/createPage';
 import { recognizeText } from './recognition/recognizeText';
 import { TesseractPool } from './recognition/TesseractPool';
 
@@ -22,9 +21,7 @@ export async function createOcrEngine({
     concurrency: workerCount + 1,
     async extract({ image, capturedAt, locale }) {
       const text = await recognizeText(image, getLocaleLanguage(locale), pool);
-      return interpretPage(
-        createPage(analyzeLayout(text), text.language, capturedAt, locale),
-      );
+      return interpretPage(createPage(text, capturedAt, locale));
     },
     close: () => pool.close(),
   };

@@ -1,20 +1,15 @@
 import { maxBy } from 'es-toolkit';
-import { LANGUAGE_MARKERS } from './vocabulary/grammar';
+import { TERMS } from './terms';
 
 const LANGUAGES = ['en', 'de', 'es', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-/** The number of marker words by which another language must exceed the expected one. */
-const EXPECTED_LANGUAGE_BONUS = 1.5;
-
 export const getLocaleLanguage = (locale: string): Language =>
-  LANGUAGES.find(language => language === locale.toLowerCase().split('-')[0]) ??
-  'en';
+  LANGUAGES.find(code => code === locale.toLowerCase().split('-')[0]) ?? 'en';
 
+/** Returns `expected`, unless `text` has at least two more marker words of another language. */
 export const detectLanguage = (text: string, expected: Language): Language =>
   maxBy(
     LANGUAGES,
-    language =>
-      LANGUAGE_MARKERS[language].countIn(text) +
-      (language === expected ? EXPECTED_LANGUAGE_BONUS : 0),
+    code => TERMS[code].countDistinct(text) + (code === expected ? 1.5 : 0),
   );

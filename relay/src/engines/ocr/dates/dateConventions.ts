@@ -1,40 +1,33 @@
+import { attempt } from 'es-toolkit';
 import type { Language } from '../language';
 
-/** How one screenshot writes dates and times. */
-export interface DateConventions {
-  language: Language;
-  isDayFirst: boolean;
-  /** False where neither the text nor the locale settles whether 03/06 is in March or June. */
-  isOrderCertain: boolean;
-  uses24HourClock: boolean;
-}
+/** `referenceDate` is the day from which relative dates count. */
+export type DateContext = ReturnType<typeof detectDateConventions> & {
+  referenceDate: string;
+};
 
-const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CN', 'JP', 'KR', 'TW'];
-const MIXED_ORDER_REGIONS = ['CA'];
-
+/** Detects how a screenshot writes dates and times. Its `text` and `language` overrule `locale`. */
 export function detectDateConventions(
   text: string,
   language: Language,
   locale: string,
-): DateConventions {
-  const region = /-([a-z]{2}|\d{3})\b/i.exec(locale)?.[1]?.toUpperCase();
-  const showsDayFirst = /\b(?:1[3-9]|2\d|3[01])\/[01]?\d\/\d\d/.test(text);
-  const showsMonthFirst = /\b[01]?\d\/(?:1[3-9]|2\d|3[01])\/\d\d/.test(text);
-  const isLocaleMixed = region
-    ? MIXED_ORDER_REGIONS.includes(region)
-    : /^en\b/i.test(locale);
-  const isLocaleDayFirst =
-    !isLocaleMixed && !MONTH_FIRST_REGIONS.includes(region ?? '');
+) {
+  // Intl rejects some tags that the contract accepts. Those count as month-first.
+  const options = { day: 'numeric', month: 'long' } as const;
+  const [, format] = attempt(() => Intl.DateTimeFormat(locale, options));
+  const firstPart = format?.formatToParts()[0]?.type;
+  const isLocaleDayFirst = language !== 'en' || firstPart === 'day';
+  const showsDayFirst =
+    /(?<![\d/])(?!24\/7\b)(?:1[3-9]|2\d|3[01])\/(?:0?[1-9]|1[0-2])\b/.test(
+      text,
+    );
+  const showsMonthFirst =
+    /(?<![\d/])(?:0?[1-9]|1[0-2])\/(?:1[3-9]|2\d|3[01])\b/.test(text);
   return {
     language,
-    isDayFirst:
-      showsDayFirst ||
-      (!showsMonthFirst && (language !== 'en' || isLocaleDayFirst)),
-    isOrderCertain:
-      showsDayFirst || showsMonthFirst || language !== 'en' || !isLocaleMixed,
-    uses24HourClock:
-      language !== 'en' ||
-      isLocaleDayFirst ||
-      /\b(?:0\d|1[3-9]|2[0-3]):\d\d/.test(text),
+    isDayFirst: showsDayFirst || (!showsMonthFirst && isLocaleDayFirst),
+    /** False where only the locale tells whether 03/06 is in March or June. */
+    isOrderCertain: showsDayFirst || showsMonthFirst || language !== 'en',
+    uses24HourClock: isLocaleDayFirst || /\b(?:0\d|1[3-9]|2\d):\d\d/.test(text),
   };
 }

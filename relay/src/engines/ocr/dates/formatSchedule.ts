@@ -1,66 +1,44 @@
 import type { DateAmbiguity } from '@snapsprig/contract';
-import { AFTERNOON_CUES, MORNING_CUES } from '../vocabulary/dates';
-import type { Day, Time } from './findDateMentions';
+import type { Page } from '../page/createPage';
+import { hasTerm } from '../terms';
+import type { Day, Time } from './readDates';
 
 const NOON = 12 * 60;
-/** Without other evidence, "at 7" is in the evening and "at 8" in the morning. */
-const EARLIEST_LIKELY_TIME = 8 * 60;
-/** From this time on, a reading at night is too unlikely to ask about. */
-const EARLIEST_CERTAIN_TIME = 10 * 60;
 
-interface MeridiemContext {
-  /** The words around the time. */
-  text: string;
-  /** Whether "7:30" can be taken as printed. */
-  uses24HourClock: boolean;
-}
-
-function inferMeridiem(
-  { start, precision }: Time,
-  { text, uses24HourClock }: MeridiemContext,
-) {
-  if (precision === 'exact' || MORNING_CUES.anywhere.test(text))
-    return { shift: 0, isAmbiguous: false };
-  if (AFTERNOON_CUES.anywhere.test(text) && start < 11 * 60)
-    return { shift: NOON, isAmbiguous: false };
-  if (
-    precision === 'clock' &&
-    (uses24HourClock || start >= EARLIEST_CERTAIN_TIME)
-  )
-    return { shift: 0, isAmbiguous: false };
-  return { shift: start < EARLIEST_LIKELY_TIME ? NOON : 0, isAmbiguous: true };
+/** Returns the minutes to add to a time before noon, or null where `text` does not settle them. */
+function inferShift({ start, precision }: Time, text: string, page: Page) {
+  if (precision === 'exact' || hasTerm(text, 'morning')) return 0;
+  if (hasTerm(text, 'afternoon') && start < 11 * 60) return NOON;
+  // People write "7:30" for the evening even where timetables use the 24-hour clock.
+  const isLiteral = page.dateContext.uses24HourClock && !page.isChat;
+  return precision === 'clock' && (isLiteral || start >= 10 * 60) ? 0 : null;
 }
 
 const formatMinutes = (minutes: number) =>
-  new Date(minutes * 60_000).toISOString().slice(11, 16);
+  new Date(Math.abs(minutes) * 60_000).toISOString().slice(11, 16);
 
-const formatOffset = (offset?: number) =>
-  offset === undefined
-    ? ''
-    : `${offset < 0 ? '-' : '+'}${formatMinutes(Math.abs(offset))}`;
-
-/** Writes a day and an optional time as the date fields of an engine's event. */
+/** Writes `day` and `time` as the date fields of an engine's event. `text` has the words around them. */
 export function formatSchedule(
-  day: Day,
-  time: Time | undefined,
-  context: MeridiemContext,
+  { day, time }: { day: Day; time?: Time },
+  text: string,
+  page: Page,
 ) {
-  const dateAmbiguities: DateAmbiguity[] = day.isOrderAmbiguous
-    ? ['date_order']
-    : [];
-  const common = { weekday: day.weekday, allDay: !time, dateAmbiguities };
-  if (!time) return { ...common, start: day.start, end: day.end ?? null };
+  const { start, end = null, weekday = null } = day;
+  const dateAmbiguities: DateAmbiguity[] =
+    day.isReversible && !page.dateContext.isOrderCertain ? ['date_order'] : [];
+  const schedule = { start, end, weekday, allDay: !time, dateAmbiguities };
+  if (!time) return schedule;
 
-  const { shift, isAmbiguous } = inferMeridiem(time, context);
-  if (isAmbiguous) dateAmbiguities.push('meridiem');
+  const inferredShift = inferShift(time, text, page);
+  if (inferredShift === null) dateAmbiguities.push('meridiem');
+  // Without other evidence, "at 7" is in the evening and "at 8" in the morning.
+  const shift = inferredShift ?? (time.start < 8 * 60 ? NOON : 0);
+  const { offset = null } = time;
+  const zone =
+    offset === null ? '' : (offset < 0 ? '-' : '+') + formatMinutes(offset);
   const formatTime = (minutes: number) =>
-    `T${formatMinutes(minutes < NOON ? minutes + shift : minutes)}${formatOffset(time.offset)}`;
-  return {
-    ...common,
-    start: day.start + formatTime(time.start),
-    end:
-      time.end === undefined
-        ? (day.end ?? null)
-        : (day.end ?? '') + formatTime(time.end),
-  };
+    `T${formatMinutes(minutes < NOON ? minutes + shift : minutes)}${zone}`;
+  schedule.start += formatTime(time.start);
+  if (time.end !== undefined) schedule.end = (end ?? '') + formatTime(time.end);
+  return schedule;
 }

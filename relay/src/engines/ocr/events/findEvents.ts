@@ -1,83 +1,56 @@
-import { groupBy, partition } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import type { EngineEvent } from '../../engineOutput';
 import { formatSchedule } from '../dates/formatSchedule';
-import type { Topic } from '../interpretation/classifyPage';
-import type { Page, Passage } from '../interpretation/Page';
-import { countWords, isSentence, SOURCE_SEPARATOR } from '../text';
-import { removeBookingStatus } from './findEventName';
+import type { Page } from '../page/createPage';
+import type { Passage } from '../page/Passage';
+import { compilePattern, TERMS } from '../terms';
+import { formatHeading, isSentence, joinTexts, trimPhrase } from '../text';
 import { findLayoutPlans } from './findLayoutPlans';
 import { findPageLocation } from './findLocation';
 import { findProsePlans } from './findProsePlans';
 import type { Plan } from './Plan';
 
-/** Completes the only plan of a page with what the rest of the page says. */
-function completePlan(plan: Plan, page: Page, heading?: string): Plan {
+/** The words around a name in "Haircut booked" or "Reminder: Haircut". */
+const STATUS = compilePattern`^.*${TERMS.bookingStatus} ?:|${TERMS.bookingStatus}$`;
+
+/** Completes the only plan of `page`, which is what its heading or its chat is about. */
+function completePlan(plan: Plan, page: Page, isProse: boolean): void {
+  const { chatName = '', dateContext } = page;
+  const { name = '' } = plan;
   if (page.isChat) {
-    const isBare =
-      countWords(page.chatName ?? '') > 0 &&
-      countWords(plan.title) === 1 &&
-      page.conventions.language === 'en';
-    return isBare
-      ? { ...plan, title: `${plan.title} with ${page.chatName}` }
-      : plan;
+    const hasPartner = /\p{L}/u.test(chatName) && dateContext.language === 'en';
+    if (hasPartner && !name.includes(' '))
+      plan.name = `${name || 'Meeting'} with ${chatName}`;
+    return;
   }
-  const title = heading?.startsWith(plan.title)
-    ? removeBookingStatus(heading)
-    : plan.title;
-  return {
-    ...plan,
-    title,
-    location: plan.location ?? findPageLocation(page, title),
-  };
+  const title = trimPhrase(page.heading.replace(STATUS, ''));
+  const isBetter = isProse
+    ? title.toLowerCase().startsWith(name.toLowerCase())
+    : title && !name.startsWith(`${title} to `);
+  if (isBetter && !TERMS.genericHeading.exactly.test(title)) plan.name = title;
+  if (!isProse || !plan.location)
+    plan.location = findPageLocation(page, plan.name ?? '') ?? plan.location;
 }
 
-/** Finds the events among `passages`. `topic` is the category that the page's words suggest. */
-export function findEvents(
-  passages: Passage[],
-  page: Page,
-  topic: Topic,
-  heading?: string,
-): EngineEvent[] {
-  const [sentences, fragments] = partition(
-    passages,
-    ({ undatedText }) => page.isChat || isSentence(undatedText),
-  );
-  const layoutPlans = findLayoutPlans(fragments, page, topic, heading);
-  const defaultTitle = page.chatName
-    ? `Meet ${page.chatName}`
-    : removeBookingStatus(heading ?? 'Event');
-  const prosePlans = findProsePlans(sentences, page, defaultTitle)
-    .filter(({ day, time }) =>
-      layoutPlans.every(
-        other =>
-          other.day.nearestDate !== day.nearestDate ||
-          (time && other.time?.start !== time.start),
-      ),
-    )
-    .map((plan, _, { length }) =>
-      length === 1 ? completePlan(plan, page, heading) : plan,
-    );
+const isRestatement = ({ day, time }: Plan, other: Plan) =>
+  day.date === other.day.date && (!time || time.start === other.time?.start);
 
-  const events = [...layoutPlans, ...prosePlans].map(
-    ({ title, day, time, location, sources }) => {
-      const sourceText = sources.map(({ text }) => text).join(SOURCE_SEPARATOR);
-      // People write "7:30" for the evening even where timetables use the 24-hour clock.
-      const isInformal = page.isChat && (time?.start ?? 0) < 8 * 60;
-      const uses24HourClock = page.conventions.uses24HourClock && !isInformal;
-      return {
-        title,
-        location: location ?? null,
-        sourceText,
-        ...formatSchedule(day, time, {
-          text: `${title} ${sourceText}`,
-          uses24HourClock,
-        }),
-      };
-    },
+export function findEvents(passages: Passage[], page: Page): EngineEvent[] {
+  const isProse = (line: Passage) =>
+    page.isChat || isSentence(line.undatedText);
+  const [sentences, fragments] = partition(passages, isProse);
+  const layoutPlans = findLayoutPlans(fragments, page);
+  const prosePlans = findProsePlans(sentences, page).filter(
+    plan => !layoutPlans.some(other => isRestatement(plan, other)),
   );
-  return Object.values(
-    groupBy(events, ({ title, start }) => `${start} ${title}`),
-  ).flatMap(
-    duplicates => duplicates.find(({ end }) => end) ?? duplicates.slice(0, 1),
-  );
+  const plans = [...layoutPlans, ...prosePlans];
+  const events = plans.map(plan => {
+    if (plans.length === 1) completePlan(plan, page, prosePlans.length === 1);
+    const title = formatHeading(plan.name || page.heading || 'Event');
+    const location = plan.location ? formatHeading(plan.location) : null;
+    const sourceText = joinTexts(plan.sources);
+    const schedule = formatSchedule(plan, `${title} ${sourceText}`, page);
+    return { title, location, sourceText, ...schedule };
+  });
+  return uniqBy(events, ({ title, start }) => `${start} ${title}`);
 }

@@ -1,128 +1,88 @@
-import { compact, uniq } from 'es-toolkit';
-import type { Topic } from '../interpretation/classifyPage';
-import {
-  isDateOnly,
-  isTimestampField,
-  type Page,
-  type Passage,
-} from '../interpretation/Page';
-import { formatHeading } from '../text';
-import {
-  ALL_DAY_LABELS,
-  CANCELLATION_CUES,
-  EVENT_NOUNS,
-} from '../vocabulary/events';
-import { GENERIC_HEADINGS } from '../vocabulary/interface';
-import { describeSlots, type Entry } from './describeSlots';
-import { removeBookingStatus } from './findEventName';
-import { findPageLocation } from './findLocation';
-import { extendSlot, findSlots } from './findSlots';
-import { isPast, type Plan } from './Plan';
+import { compact, maxBy, minBy } from 'es-toolkit';
+import { isWithinMonths } from '../../../dates/calendar';
+import { getGapX, getGapY } from '../geometry';
+import type { Page } from '../page/createPage';
+import type { Passage } from '../page/Passage';
+import { AMOUNT, compilePattern, hasTerm, TERMS } from '../terms';
+import { joinTexts } from '../text';
+import { findLocationInText, isLocation } from './findLocation';
+import { findSlots, type Slot } from './findSlots';
 
-/** A past date is a timestamp, unless a ticket or a poster gives it a label or emphasis. */
-function isTimestamp(entry: Entry, page: Page, hasEvidence: boolean): boolean {
-  const { field, size } = entry.passage.block;
-  const isEmphasized =
-    size >= page.bodySize && entry.day.nearestDate !== page.captureDate;
-  const isAnnounced = hasEvidence && (field ?? isEmphasized);
-  return (
-    isTimestampField(entry.passage) || (isPast(entry, page) && !isAnnounced)
+const { fieldLabel, genericHeading, allDay, locationPreposition } = TERMS;
+const NON_NAME = compilePattern`^(?:${fieldLabel}|${genericHeading}|${allDay})$|^${locationPreposition}|${AMOUNT}`;
+
+const readName = ({ phrases, label }: Passage) =>
+  phrases.find(
+    text => !label && /\p{L}{3}/u.test(text) && !NON_NAME.test(text),
   );
+
+const getDistance = (a: Passage, b: Passage) =>
+  getGapY(a, b) +
+  Math.max(0, getGapX(a, b)) / 50 +
+  (a.panel === b.panel ? 0 : b.size);
+
+/** Lists the passages with a name that lie near `anchor`, and nearer to it than to other `anchors`. */
+const listItem = (anchor: Passage, anchors: Passage[], page: Page) =>
+  page.passages
+    .filter(line => line === anchor || !line.isDated)
+    .filter(line => readName(line) && getDistance(anchor, line) < 3 * line.size)
+    .filter(
+      line => minBy(anchors, other => getDistance(other, line)) === anchor,
+    )
+    .filter(line => line.text !== page.heading || !readName(anchor));
+
+/** Names `slot` by the most prominent text of its row or card, and a journey by both its ends. */
+function describeSlot(slot: Slot, anchors: Passage[], page: Page): Slot {
+  const { passage, endPassage } = slot;
+  const item = listItem(passage, anchors, page);
+  const endItem = endPassage ? listItem(endPassage, anchors, page) : [];
+  const arrival = page.topic === 'travel' && endItem[0];
+  if (!arrival) item.push(...endItem);
+  const title = maxBy(item, line => {
+    const gap = Math.max(0, getGapY(line, passage) - line.size / 2);
+    return line.prominence - item.indexOf(line) - gap;
+  });
+  const name = title && compact([title, arrival]).map(readName).join(' to ');
+  const place = item.find(line => line !== title && isLocation(line));
+  const location = findLocationInText(passage.undatedText) ?? place?.text;
+  return { ...slot, name, location };
 }
 
-function isEvent(
-  entry: Entry,
-  page: Page,
-  topic: Topic,
-  heading = '',
-): boolean {
-  const { day, time, name = '' } = entry;
-  const text = `${name} ${entry.dayPassage.text} ${entry.passage.text}`;
-  const isUpcomingTime =
-    time && !day.isRelative && day.nearestDate > page.captureDate;
-  const isRecord =
-    (topic === 'shopping' || topic === 'receipt') && !isUpcomingTime;
-  if (isRecord || CANCELLATION_CUES.anywhere.test(`${heading} ${text}`))
-    return false;
-
-  const hasEvidence =
-    topic === 'event' ||
-    topic === 'travel' ||
-    EVENT_NOUNS.anywhere.test(`${heading} ${text}`);
+function isEvent({ day, time, name, passage, sources }: Slot, page: Page) {
+  const { topic, dateContext, captureMinutes } = page;
+  const today = dateContext.referenceDate;
+  const text = [page.heading, name, joinTexts(sources)].join(' ');
+  const isLater = (time?.start ?? 0) > captureMinutes;
+  const isUpcoming = day.date === today ? isLater : day.date > today;
+  const isAppointment = time && isUpcoming && !day.isRelative;
+  if (topic === 'other' || hasTerm(text, 'cancellation')) return false;
+  if (topic === 'shopping' || topic === 'receipt')
+    return isAppointment && isWithinMonths(today, day.date, 6);
   // Neither a time range nor "all day" is a timestamp, so it is an event even after it has passed.
-  if (time?.end !== undefined || ALL_DAY_LABELS.anywhere.test(text))
-    return hasEvidence || topic !== 'other';
-  if (day.end && !time) return hasEvidence;
-  if (isTimestamp(entry, page, hasEvidence) || topic === 'other') return false;
-  if (!time) return hasEvidence && !day.isRelative;
-  const isAgendaRow =
-    name !== '' &&
-    entry.passage !== entry.dayPassage &&
-    isDateOnly(entry.dayPassage);
-  return hasEvidence || isAgendaRow || !day.isRelative;
-}
+  if (isAppointment || time?.end || hasTerm(text, 'allDay')) return true;
 
-/**
- * Without names of their own, two times on one day are a start and an end, and more than two are a
- * timetable, a forecast or opening hours.
- */
-function reduceUnnamedEntries(entries: Entry[]): Entry[] {
-  const [start, end, ...others] = entries;
-  if (others.length > 0) return [];
-  const isRange =
-    start?.time &&
-    end?.time &&
-    start.time.end === undefined &&
-    start.day.start === end.day.start;
-  return isRange ? [extendSlot(start, end)] : entries;
+  const isAgendaRow = name && sources.length > 1 && sources[0]?.isDateOnly;
+  if (topic !== 'event' && topic !== 'travel' && !hasTerm(text, 'eventNoun'))
+    return isUpcoming && isAgendaRow;
+  // A past date is a timestamp, unless a ticket or a poster gives it a label or emphasis.
+  const isLarge = passage.size >= page.bodySize && day.date !== today;
+  return (
+    (time ?? !day.isRelative) &&
+    (isUpcoming || passage.label || day.end || isLarge)
+  );
 }
 
 /** Finds the events of a ticket, a poster or an agenda, where position relates dates to names. */
-export function findLayoutPlans(
-  passages: Passage[],
-  page: Page,
-  topic: Topic,
-  heading?: string,
-): Plan[] {
-  const candidates = describeSlots(
-    findSlots(passages, page, topic === 'travel'),
-    page,
+export function findLayoutPlans(passages: Passage[], page: Page): Slot[] {
+  const slots = findSlots(passages, page);
+  const anchors = slots.flatMap(slot =>
+    compact([slot.passage, slot.endPassage]),
   );
-  const upcoming = candidates.filter(entry =>
-    isEvent(entry, page, topic, heading),
-  );
-  // An agenda's earlier entries are events too, if a later one under the same heading is.
-  const entries = candidates.filter(
-    entry =>
-      upcoming.includes(entry) ||
-      (entry.name &&
-        isPast(entry, page) &&
-        upcoming.some(
-          ({ dayPassage }) =>
-            dayPassage === entry.dayPassage && dayPassage !== entry.passage,
-        )),
-  );
-  const isList =
-    uniq(compact(entries.map(({ nameBlock }) => nameBlock))).length > 1;
-  const pageTitle =
-    heading && !GENERIC_HEADINGS.exactly.test(heading)
-      ? removeBookingStatus(heading)
-      : undefined;
-
-  return (isList ? entries : reduceUnnamedEntries(entries)).flatMap(
-    ({ day, time, name, location, passage, dayPassage, arrival }) => {
-      const isRoute = arrival && pageTitle && name?.includes(pageTitle);
-      const title = isList || isRoute ? name : (pageTitle ?? name);
-      if (!title) return [];
-      return {
-        title: formatHeading(title),
-        day,
-        time,
-        location: isList
-          ? location
-          : (findPageLocation(page, title) ?? location),
-        sources: uniq([dayPassage, passage]),
-      };
-    },
-  );
+  const entries = slots.map(slot => describeSlot(slot, anchors, page));
+  // An agenda's earlier entries are events too, if a later one under the same day is.
+  const days = entries.map(slot => isEvent(slot, page) && slot.sources[0]);
+  const events = entries.filter(({ sources }) => days.includes(sources[0]));
+  // Several times without names are a timetable, a forecast or opening hours.
+  const named = events.filter(({ name }) => name);
+  return events.length <= 2 ? events : named.length > 1 ? named : [];
 }

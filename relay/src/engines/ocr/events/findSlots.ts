@@ -1,135 +1,75 @@
-import { minBy } from 'es-toolkit';
-import {
-  type Day,
-  findDateMentions,
-  type Time,
-} from '../dates/findDateMentions';
+import { minBy, uniq } from 'es-toolkit';
+import { readDates } from '../dates/readDates';
 import { getGapX, getGapY } from '../geometry';
-import type { Page, Passage } from '../interpretation/Page';
-import {
-  ADMISSION_LABELS,
-  ALL_DAY_LABELS,
-  END_LABELS,
-  FLIGHT_TERMS,
-  START_LABELS,
-} from '../vocabulary/events';
-import { canDateEvent, getDay, getTime } from './Plan';
+import { isStackedUnder } from '../page/Block';
+import type { Page } from '../page/createPage';
+import type { Passage } from '../page/Passage';
+import { hasTerm, TERMS } from '../terms';
+import { joinTexts } from '../text';
+import type { Plan } from './Plan';
 
-/** A day and an optional time that the layout puts together. */
-export interface Slot {
-  day: Day;
-  time?: Time;
-  /** The passage with the time, or with the day where there is no time. */
+/** A day and a time that the layout puts together. `passage` has the time, if there is one. */
+export interface Slot extends Plan {
   passage: Passage;
-  dayPassage: Passage;
-  /** The other end of a journey. */
-  arrival?: Slot;
+  endPassage?: Passage;
 }
 
-/** How far below a time its date may be, in multiples of the text size. */
-const MAX_DISTANCE_BELOW = 5;
-
-/** Returns the nearest date above or beside `block`, or else, for a time, one close below it. */
-function findDayPassage({ block, mentions }: Passage, dayPassages: Passage[]) {
-  const getDistance = (other: Passage) =>
-    Math.max(0, getGapY(block, other.block)) +
-    Math.max(0, getGapX(block, other.block)) / 10;
-  const preceding = dayPassages.filter(other => other.block.top < block.bottom);
-  const nearby = dayPassages.filter(
-    other =>
-      mentions.length > 0 &&
-      getDistance(other) < MAX_DISTANCE_BELOW * block.size,
-  );
-  return minBy(preceding, getDistance) ?? minBy(nearby, getDistance);
+/** Dates `passage` by the nearest day above or beside it, or else by one directly under it. */
+function createSlot(passage: Passage, days: Passage[], page: Page): Slot[] {
+  if (!passage.isDated && !TERMS.allDay.atStart.test(passage.text)) return [];
+  const getDistance = (day: Passage) =>
+    Math.max(0, getGapY(passage, day)) +
+    Math.max(0, getGapX(passage, day) / 10);
+  const above = days.filter(({ top }) => top < passage.bottom);
+  const below = days.find(day => getDistance(day) < 5 * passage.size);
+  const nearest = minBy(above, getDistance) ?? (passage.time && below);
+  const dayPassage = passage.day ? passage : nearest;
+  const day = dayPassage?.day;
+  if (!day || !dayPassage.canDateEvent || !passage.canDateEvent) return [];
+  // The offset of a zone such as "ET" depends on the day.
+  const context = { ...page.dateContext, referenceDate: day.date };
+  const { time } = readDates(passage.text, context);
+  return [{ day, time, passage, sources: uniq([dayPassage, passage]) }];
 }
 
-function pairDaysWithTimes(passages: Passage[], { conventions }: Page): Slot[] {
-  const dayPassages = passages.filter(getDay);
-  const slots = passages.filter(canDateEvent).flatMap(passage => {
-    if (
-      passage.mentions.length === 0 &&
-      !ALL_DAY_LABELS.atStart.test(passage.text)
-    )
-      return [];
-    const dayPassage = getDay(passage)
-      ? passage
-      : findDayPassage(passage, dayPassages);
-    const day = dayPassage && canDateEvent(dayPassage) && getDay(dayPassage);
-    if (!day) return [];
-    // The offset of a zone such as "ET" depends on the day.
-    const mentions = findDateMentions(
-      passage.text,
-      day.nearestDate,
-      conventions,
-    );
-    return {
-      day,
-      time: getTime({ ...passage, mentions }),
-      passage,
-      dayPassage,
-    };
-  });
-  return slots.filter(
-    slot =>
-      slot.time ??
-      !slots.some(other => other !== slot && other.dayPassage === slot.passage),
+const isEnd = ({ sources }: Slot) => hasTerm(joinTexts(sources), 'end');
+
+/** A digit remains where the passage also has the start: "Doors 7pm, show 8pm". */
+const isAdmission = ({ passage: { undatedText } }: Slot) =>
+  hasTerm(undatedText, 'admission') && !/\d/.test(undatedText);
+
+/** Tests for the second time of a journey or a form, or one stacked under the start in an agenda. */
+function isSecondTime(slot: Slot, previous: Slot, { topic }: Page) {
+  const { day, passage } = slot;
+  if (previous.endPassage || previous.day.start !== day.start) return false;
+  if ([slot, previous].some(({ time }) => !time || time.end)) return false;
+  const repeatsDay = previous.day !== day && !passage.day;
+  const isStacked = isStackedUnder(passage, previous.passage);
+  return (
+    topic === 'travel' || (passage.isDateOnly && (isStacked || repeatsDay))
   );
 }
 
-/** Returns `slot`, ending when `endSlot` starts. */
-export const extendSlot = <Start extends Slot>(
-  slot: Start,
-  endSlot: Slot,
-): Start => ({
-  ...slot,
-  day: { ...slot.day, end: endSlot.day.start },
-  time: slot.time && {
-    ...slot.time,
-    end: endSlot.time?.end ?? endSlot.time?.start,
-  },
-});
-
-/**
- * Finds the start of each event among labelled or free-standing dates. An arrival or a check-out ends
- * the slot before it, as does the second unlabelled time of a journey.
- */
-export function findSlots(
-  passages: Passage[],
-  page: Page,
-  isTravel: boolean,
-): Slot[] {
-  const allSlots = pairDaysWithTimes(passages, page);
-  const isAdmission = ({ passage }: Slot) =>
-    ADMISSION_LABELS.anywhere.test(passage.text) &&
-    passage.mentions.filter(({ time }) => time).length === 1;
-  const isEnd = (slot: Slot) =>
-    END_LABELS.anywhere.test(slot.passage.text) ||
-    END_LABELS.atStart.test(slot.dayPassage.text);
-  const hasStart = allSlots.some(
-    slot => slot.time && !isAdmission(slot) && !isEnd(slot),
-  );
-  const firstAdmission = hasStart ? undefined : allSlots.find(isAdmission);
-
-  // A flight's arrival is in a zone that the ticket does not state, so it cannot end the event.
-  const isFlight = page.blocks.some(({ text }) =>
-    FLIGHT_TERMS.anywhere.test(text),
-  );
-
+/** Finds the start and end of each event among `passages`. */
+export function findSlots(passages: Passage[], page: Page): Slot[] {
+  const days = passages.filter(({ day }) => day);
+  const all = passages.flatMap(passage => createSlot(passage, days, page));
+  const dayHeadings = all.flatMap(({ sources }) => sources.slice(0, -1));
+  // The time of boarding or admission counts only where no start is shown.
+  const starts = all.filter(slot => slot.time && !isEnd(slot));
+  const firstStart = starts.find(slot => !isAdmission(slot)) ?? starts[0];
   const slots: Slot[] = [];
-  for (const slot of allSlots) {
-    if (isAdmission(slot) && slot !== firstAdmission) continue;
+  for (const slot of all) {
+    if (!slot.time && dayHeadings.includes(slot.passage)) continue;
+    if (isAdmission(slot) && slot !== firstStart) continue;
     const previous = slots.at(-1);
-    const isArrival =
-      isTravel &&
-      previous?.day.start === slot.day.start &&
-      previous.time?.end === undefined &&
-      !START_LABELS.anywhere.test(slot.passage.text);
-    if (!isEnd(slot) && !isArrival) slots.push(slot);
-    else if (previous)
-      slots.splice(-1, 1, {
-        ...(isFlight ? previous : extendSlot(previous, slot)),
-        arrival: isTravel ? slot : undefined,
-      });
+    if (previous && (isEnd(slot) || isSecondTime(slot, previous, page))) {
+      previous.endPassage = slot.passage;
+      // A flight's arrival is in a zone that the ticket does not state.
+      if (page.topic === 'travel' && hasTerm(page.text, 'flight')) continue;
+      previous.day = { ...previous.day, end: slot.day.start };
+      if (previous.time) previous.time.end = slot.time?.start;
+    } else if (!isEnd(slot)) slots.push(slot);
   }
   return slots;
 }

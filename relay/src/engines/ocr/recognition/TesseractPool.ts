@@ -16,12 +16,7 @@ export interface RecognizedWord extends Box {
   confidence: number;
 }
 
-const MODEL_NAMES: Record<Language, string> = {
-  en: 'eng',
-  de: 'deu',
-  es: 'spa',
-  fr: 'fra',
-};
+const MODEL_NAMES = { en: 'eng', de: 'deu', es: 'spa', fr: 'fra' };
 
 async function startWorker(language: Language) {
   const modelName = MODEL_NAMES[language];

@@ -1,6 +1,6 @@
+import { maxBy, partition, uniq } from 'es-toolkit';
 import {
   getAspectRatio,
-  getCenterY,
   getGapX,
   getHeight,
   getWidth,
@@ -9,7 +9,7 @@ import {
 import type { Component } from './bitmap';
 
 /** Tests for a roughly square shape that is not several glyphs side by side. */
-export function isSquareShape(marks: Component[]): boolean {
+export function isSquare(marks: Component[]): boolean {
   const box = uniteBoxes(marks);
   return (
     Math.abs(getAspectRatio(box) - 1.2) < 0.35 &&
@@ -17,42 +17,44 @@ export function isSquareShape(marks: Component[]): boolean {
   );
 }
 
-/** Returns the marks around `endMark` if they are square, and taller or further off than a letter. */
-export function findIconMarks(
-  marks: Component[],
-  endMark?: Component,
-): Component[] {
-  if (!endMark) return [];
-  const iconMarks = marks.filter(mark => getGapX(mark, endMark) < 0);
-  const textMarks = marks.filter(mark => !iconMarks.includes(mark));
-  if (textMarks.length < 2) return [];
-  const icon = uniteBoxes(iconMarks);
-  const glyphHeight = Math.max(...textMarks.map(getHeight));
-  const relativeHeight = getHeight(icon) / glyphHeight;
-  const relativeGap = getGapX(icon, uniteBoxes(textMarks)) / glyphHeight;
-  const aspectRatio = getAspectRatio(icon);
-  const isIcon =
-    (relativeHeight > 1.2 && relativeGap > 0.3 && aspectRatio > 0.85) ||
-    (relativeHeight > 1.2 && relativeGap > 0.55) ||
-    (relativeGap > 0.65 && aspectRatio > 0.85);
-  return isIcon && aspectRatio < 1.5 ? iconMarks : [];
+const getMaxHeight = (marks: Component[]) => Math.max(...marks.map(getHeight));
+
+/** Finds the icons, emoji, pictures and bars in a chain of `marks`: shapes that no glyph resembles. */
+export function findIcons(marks: Component[]): Component[][] {
+  const ends = [marks[0], maxBy(marks, ({ right }) => right)];
+  return uniq([...ends, maxBy(marks, getHeight)]).flatMap(seed => {
+    if (!seed) return [];
+    const [icon, glyphs] = partition(marks, mark => getGapX(mark, seed) < 0);
+    const box = uniteBoxes(icon);
+    if (glyphs.length < 2) return [];
+    const glyphHeight = getMaxHeight(glyphs);
+    const height = getHeight(box) / glyphHeight;
+    const gap = getGapX(box, uniteBoxes(glyphs)) / glyphHeight;
+    const after = glyphs.filter(({ left }) => left >= seed.right);
+    const isBesideTwoLines =
+      getHeight(uniteBoxes(after)) > 1.7 * getMaxHeight(after);
+    const isIcon =
+      height > (isBesideTwoLines ? 1 : 2) ||
+      (height > 1.2 && gap > (isSquare(icon) ? 0.3 : 0.55)) ||
+      (isSquare(icon) && gap > 0.65);
+    return isIcon ? [icon] : [];
+  });
 }
 
 /** Tests for an empty ring or square: only a thin stroke at either side of its middle rows. */
 export function isEmptyCheckbox(marks: Component[]): boolean {
   const box = uniteBoxes(marks);
-  const side = getWidth(box);
+  const side = getHeight(box);
+  const edge = 0.25 * side;
   const middleRuns = marks
     .flatMap(({ runs }) => runs)
-    .filter(run => Math.abs(getCenterY(run) - getCenterY(box)) < 0.25 * side);
+    .filter(run => run.bottom > box.top + edge && run.top < box.bottom - edge);
   return (
     side >= 18 &&
     Math.abs(getAspectRatio(box) - 1) < 0.09 &&
     middleRuns.length >= side - 3 &&
     middleRuns.every(
-      run =>
-        run.right < box.left + 0.27 * side ||
-        run.left > box.right - 0.27 * side,
+      run => run.right <= box.left + edge || run.left >= box.right - edge,
     )
   );
 }

@@ -9,23 +9,26 @@ import {
 } from '../geometry';
 import type { Bitmap, Component } from './bitmap';
 
-export interface LineStyle {
+export interface LineShape extends Box {
   /** The height of a capital letter. */
   size: number;
   /** Larger for bold text. */
   strokeWidth: number;
   /** The difference from the background, from 0 to 255. */
   contrast: number;
+  /** Larger, bolder and darker text scores higher. */
+  prominence: number;
   isStruckThrough: boolean;
   /** Middle dots, which Tesseract would read as the hyphen of a range. */
   separators: Box[];
+  /** The empty checkbox, or other graphic, of the list item that the line starts. */
+  marker?: 'checkbox' | 'icon';
 }
 
 const MAX_STRIKE_THICKNESS = 5;
 
-const getQuantile = (values: number[], fraction: number) =>
-  Uint32Array.from(values).sort()[Math.floor(fraction * (values.length - 1))] ??
-  0;
+const getQuantile = (values: number[], share: number) =>
+  Uint32Array.from(values).sort()[Math.ceil(share * (values.length - 1))] ?? 0;
 
 function measureStrokes(runs: Box[], { pixels, width }: Bitmap) {
   const peaks: number[] = [];
@@ -44,27 +47,26 @@ function measureStrokes(runs: Box[], { pixels, width }: Bitmap) {
   return { contrast, strokeWidth: getQuantile(sums, 0.4) / contrast };
 }
 
-export function measureLine(marks: Component[], ink: Bitmap): Box & LineStyle {
+export function measureLine(marks: Component[], ink: Bitmap): LineShape {
   const box = uniteBoxes(marks);
   const height = getHeight(box);
   const runs = marks.flatMap(mark => mark.runs);
   const glyphs = marks.filter(mark => getHeight(mark) > 0.4 * height);
-  const baseline = getQuantile(
-    glyphs.map(({ bottom }) => bottom),
-    0.3,
-  );
-  const size = Math.max(baseline - box.top, 0.65 * height);
+  const bottoms = glyphs.map(({ bottom }) => bottom);
+  const size = Math.max(getQuantile(bottoms, 0.3) - box.top, 0.65 * height);
   const isAtMidHeight = (part: Box) =>
     Math.abs(getCenterY(part) - box.top - 0.57 * size) < 0.2 * size;
 
+  const strokes = measureStrokes(runs, ink);
   const longRuns = runs.filter(
     run => getWidth(run) > Math.max(2.5 * size, 0.4 * getWidth(box)),
   );
 
   return {
     ...box,
-    ...measureStrokes(runs, ink),
+    ...strokes,
     size,
+    prominence: size + 2 * strokes.strokeWidth + strokes.contrast / 64,
     isStruckThrough:
       longRuns.length <= MAX_STRIKE_THICKNESS && longRuns.some(isAtMidHeight),
     separators: marks.filter(

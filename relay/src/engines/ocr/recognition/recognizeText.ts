@@ -1,9 +1,11 @@
-import { minBy, takeWhile } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 import { type Box, containsBox, getHeight, getWidth } from '../geometry';
 import { detectLanguage, type Language } from '../language';
+import { joinTexts } from '../text';
 import { decodeGrayscale } from './bitmap';
-import { findLineShapes, type LineShape } from './findLineShapes';
+import { findLineShapes } from './findLineShapes';
 import { joinWords } from './joinWords';
+import type { LineShape } from './measureLine';
 import { removeOutline } from './removeOutline';
 import { renderLineSheet } from './renderLineSheet';
 import { separateInk } from './separateInk';
@@ -26,15 +28,6 @@ const MAX_LINE_COUNT = 150;
 /** In multiples of the text size: about 7,000 characters. */
 const MAX_TEXT_LENGTH = 5000;
 
-/** Drops struck-through text, which is a completed task or an old price, and text past the limits. */
-function selectShapes(shapes: LineShape[]): LineShape[] {
-  let textLength = 0;
-  return takeWhile(
-    shapes.filter(shape => !shape.isStruckThrough).slice(0, MAX_LINE_COUNT),
-    shape => (textLength += getWidth(shape) / shape.size) <= MAX_TEXT_LENGTH,
-  );
-}
-
 /** Reads `image` with the model of `expectedLanguage`, and again if the text is in another language. */
 export async function recognizeText(
   image: Buffer,
@@ -44,46 +37,30 @@ export async function recognizeText(
   const grayscale = await decodeGrayscale(image);
   const { ink, panels } = separateInk(grayscale);
   const bounds = { left: 0, top: 0, right: ink.width, bottom: ink.height };
-  const shapes = selectShapes(findLineShapes(ink));
-  if (shapes.length === 0)
-    return { bounds, lines: [], language: expectedLanguage };
+  let length = 0;
+  // Struck-through text is a completed task or an old price.
+  const shapes = findLineShapes(ink)
+    .filter(line => !line.isStruckThrough)
+    .filter(line => (length += getWidth(line) / line.size) <= MAX_TEXT_LENGTH)
+    .slice(0, MAX_LINE_COUNT);
+  if (!shapes[0]) return { bounds, lines: [], language: expectedLanguage };
 
   for (const shape of shapes) removeOutline(shape, grayscale, ink);
   const sheet = renderLineSheet(ink, shapes);
   let sheetWords = await pool.recognizeWords(sheet.image, expectedLanguage);
-  const language = detectLanguage(
-    sheetWords.map(({ text }) => text).join(' '),
-    expectedLanguage,
-  );
+  const language = detectLanguage(joinTexts(sheetWords), expectedLanguage);
   if (language !== expectedLanguage)
     sheetWords = await pool.recognizeWords(sheet.image, language);
 
-  const words = sheetWords.map(word => ({
-    ...word,
-    ...sheet.locateBox(word),
-  }));
-  const readLine = (shape: LineShape) =>
-    joinWords(
-      [
-        ...words.filter(({ line }) => line === shape),
-        ...shape.separators.map(dot => ({
-          ...dot,
-          text: '·',
-          confidence: 100,
-        })),
-      ].sort((a, b) => a.left - b.left),
-    );
-  const findPanel = (line: Box) =>
-    minBy(
-      panels.filter(panel => containsBox(panel, line)),
-      panel => getWidth(panel) * getHeight(panel),
-    ) ?? bounds;
-  const lines = shapes
-    .map(shape => ({
-      ...shape,
-      text: readLine(shape),
-      panel: findPanel(shape),
-    }))
-    .filter(({ text }) => text);
-  return { bounds, lines, language };
+  const words = sheetWords.map(word => ({ ...word, ...sheet.locateBox(word) }));
+  const lines = shapes.map(shape => {
+    const lineWords = [
+      ...words.filter(({ line }) => line === shape),
+      ...shape.separators.map(dot => ({ ...dot, text: '·', confidence: 100 })),
+    ];
+    const enclosingPanels = panels.filter(box => containsBox(box, shape));
+    const panel = minBy(enclosingPanels, getHeight) ?? bounds;
+    return { ...shape, ...joinWords(sortBy(lineWords, ['left'])), panel };
+  });
+  return { bounds, lines: lines.filter(({ text }) => text), language };
 }

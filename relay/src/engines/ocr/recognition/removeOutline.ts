@@ -1,40 +1,22 @@
+import { getCenterY, getWidth } from '../geometry';
 import type { Bitmap } from './bitmap';
-import type { LineShape } from './findLineShapes';
+import type { LineShape } from './measureLine';
 
-const MAX_OUTLINE_LEVEL = 50;
-const MIN_FILL_LEVEL = 215;
-/** The share of a line's box that the fill and the outline each cover at least. */
-const MIN_COVERAGE = 0.12;
+const isWhite = (level: number) => level >= 215;
+const isBlack = (level: number) => level <= 50;
 
-/**
- * Keeps only the fill of a caption that is white with a black outline. Both differ from the picture
- * behind them, so together they would be blots. Changes `ink` in place.
- */
-export function removeOutline(
-  line: LineShape,
-  image: Bitmap,
-  ink: Bitmap,
-): void {
-  const visitPixels = (visit: (index: number, level: number) => void) => {
-    for (let y = line.top; y < line.bottom; y++)
-      for (
-        let index = y * image.width + line.left;
-        index < y * image.width + line.right;
-        index++
-      )
-        visit(index, image.pixels[index] ?? 0);
-  };
-
-  let [pixelCount, fillCount, outlineCount] = [0, 0, 0];
-  visitPixels((index, level) => {
-    pixelCount++;
-    if ((ink.pixels[index] ?? 0) < line.contrast / 3) return;
-    if (level >= MIN_FILL_LEVEL) fillCount++;
-    if (level <= MAX_OUTLINE_LEVEL) outlineCount++;
-  });
-  if (Math.min(fillCount, outlineCount) < MIN_COVERAGE * pixelCount) return;
-
-  visitPixels((index, level) => {
-    ink.pixels[index] = level >= MIN_FILL_LEVEL ? line.contrast : 0;
-  });
+/** Erases from `ink` the black outline of a white caption, since both differ from the picture behind them. */
+export function removeOutline(line: LineShape, image: Bitmap, ink: Bitmap) {
+  const { left, right, contrast } = line;
+  const getRow = ({ pixels, width }: Bitmap, y: number) =>
+    pixels.subarray(y * width + left, y * width + right);
+  const middle = Math.floor(getCenterY(line));
+  const inkRow = getRow(ink, middle);
+  const isInk = (_: number, x: number) => (inkRow[x] ?? 0) > contrast / 3;
+  const levels = getRow(image, middle).filter(isInk);
+  const counts = [isWhite, isBlack].map(test => levels.filter(test).length);
+  if (Math.min(...counts) < 0.12 * getWidth(line)) return;
+  const getFillInk = (level: number) => (isWhite(level) ? contrast : 0);
+  for (let y = line.top; y < line.bottom; y++)
+    getRow(ink, y).set(getRow(image, y).map(getFillInk));
 }

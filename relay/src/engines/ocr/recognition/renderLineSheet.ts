@@ -1,6 +1,6 @@
 import { type Box, getCenterY, getHeight } from '../geometry';
 import type { Bitmap } from './bitmap';
-import type { LineShape } from './findLineShapes';
+import type { LineShape } from './measureLine';
 
 /** With less space between rows, Tesseract joins a fragment of a picture to the next line. */
 const ROW_HEIGHT = 66;

@@ -6,8 +6,8 @@ import {
   findRuns,
 } from './bitmap';
 
-/** The largest difference between neighboring pixels of a flat or gradient fill. */
-const MAX_FLAT_STEP = 4;
+/** The largest difference between neighboring pixels of a flat or gradient fill, with JPEG noise. */
+const MAX_FLAT_STEP = 6;
 const MIN_PANEL_HEIGHT = 22;
 /** Exceeds the area of a letter on a poster, which is flat too. */
 const MIN_LARGE_PANEL_AREA = 9000;
