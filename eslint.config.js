@@ -24,12 +24,18 @@ const IMPORT_ZONES = [
   restrictLayer('device', ['services', 'domain']),
   restrictLayer('store', ['storage', 'services', 'domain']),
   {
-    target: ['./src/components', './src/hooks', './src/theme', './src/format'],
+    target: [
+      './src/components',
+      './src/hooks',
+      './src/interactions',
+      './src/theme',
+      './src/format',
+    ],
     from: './src/screens',
     message: 'Shared UI must not depend on a screen.',
   },
   {
-    target: './src/{screens,components,hooks,navigation}/**',
+    target: './src/{screens,components,hooks,interactions,navigation}/**',
     from: './src/storage',
     message: 'The UI reaches storage through the store.',
   },
@@ -63,8 +69,7 @@ module.exports = defineConfig(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescript.configs.strict],
-    plugins: { 'import-x': importX },
+    extends: [typescript.configs.strict, importX.flatConfigs.typescript],
     settings: { 'import-x/resolver-next': [createTypeScriptImportResolver()] },
     rules: {
       eqeqeq: 'error',
@@ -109,6 +114,7 @@ module.exports = defineConfig(
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-imports': [

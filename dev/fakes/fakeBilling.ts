@@ -13,7 +13,7 @@ export const MONTHLY_PRODUCT: Product = {
   price: 3.99,
 };
 
-export const YEARLY_PRODUCT: Product = {
+const YEARLY_PRODUCT: Product = {
   productId: 'snapsprig.pro.yearly',
   period: 'year',
   displayPrice: '$29.99',

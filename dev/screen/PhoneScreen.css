@@ -1,4 +1,7 @@
 .app-window {
+  /* A hidden toast lies below the screen, and would make the document scrollable. */
+  overflow: clip;
+  position: relative;
   display: flex;
   height: 100%;
 }

@@ -13,10 +13,10 @@ import {
   loadSecureCounterModule,
   loadStoreKitBillingModule,
 } from '../../modules/snapsprig-native';
+import { createCalendarReminders } from '../services/createCalendarReminders';
 import { createRelayClient } from '../services/createRelayClient';
 import type { Services } from '../services/Services';
 import { readBuildSettings } from './buildSettings';
-import { createAndroidReminders } from './calendar/createAndroidReminders';
 import { createCalendar } from './calendar/createCalendar';
 import { createIosReminders } from './calendar/createIosReminders';
 import { createAppLifecycle } from './createAppLifecycle';
@@ -69,7 +69,7 @@ export function createDeviceServices(): Services {
       runPrompt,
     }),
     photoSource: createAndroidPhotoSource(CameraRoll, fileSystem, apiLevel),
-    reminders: createAndroidReminders(calendar, clock),
+    reminders: createCalendarReminders(calendar, clock),
   });
 
   const { billing, permissions, photoSource, reminders } =

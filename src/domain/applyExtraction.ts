@@ -59,9 +59,11 @@ export function applyExtraction(
     },
   );
 
+  const findPreviousTask = (task: ExtractedTask) =>
+    screenshot.tasks.find(({ id }) => id === task.id);
   const newItems = {
     events: events.filter(event => !isEventKept(event)),
-    tasks: tasks.filter(task => !isTaskKept(task)),
+    tasks: tasks.filter(task => !findPreviousTask(task)),
   };
   const needsReview =
     screenshot.processedAt === null ||
@@ -70,7 +72,12 @@ export function applyExtraction(
     ...result,
     status: getSettledStatus(result),
     events,
-    tasks,
+    // A task that was current at its first extraction does not become stale at a later one.
+    tasks: tasks.map(task =>
+      findPreviousTask(task)?.isStale === false
+        ? { ...task, isStale: false }
+        : task,
+    ),
     reviewedAt: needsReview ? null : screenshot.reviewedAt,
   };
 }

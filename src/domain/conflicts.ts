@@ -1,6 +1,7 @@
 import { foldText } from '@snapsprig/contract';
 import type { CalendarEntry } from './calendarEntry';
 import { toEndTimestamp, toTimestamp } from './dates';
+import { isReminderEntry } from './entryDetails';
 import { getEventRange } from './eventTiming';
 import type { ExtractedEvent } from './screenshot';
 
@@ -23,7 +24,7 @@ export function getDuplicateKey({
 }
 
 /** Tells whether the entry may be the event itself. Any other overlap only informs. */
-export function needsAnswer(conflict: Conflict | null): boolean {
+export function requiresConfirmation(conflict: Conflict | null): boolean {
   return conflict !== null && conflict.kind !== 'overlap';
 }
 
@@ -42,7 +43,9 @@ export function findConflict(
     const end = toEndTimestamp(entry.end);
     const overlaps =
       start === range.start || (start < range.end && end > range.start);
-    return overlaps && !isWrittenFor(entry, event.id);
+    return (
+      overlaps && !isWrittenFor(entry, event.id) && !isReminderEntry(entry)
+    );
   });
 
   const duplicate = overlapping.find(

@@ -102,3 +102,7 @@ export function isSkippedOrRepeated(dateValue: string): boolean {
   );
   return validOffsets.length !== 1;
 }
+
+export function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const FREE_EXTRACTION_LIMIT = 10;
 
 /** An expired subscription has `isPro` false and keeps its `productId` and `expiresAt`. */
-export const subscriptionSchema = z.object({
+const subscriptionSchema = z.object({
   isPro: z.boolean(),
   productId: z.string().nullable(),
   expiresAt: z.iso.datetime().nullable(),

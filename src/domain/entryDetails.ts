@@ -1,18 +1,30 @@
-import type { CalendarEntryDetails, ReminderDetails } from './calendarEntry';
+import type {
+  CalendarEntry,
+  CalendarEntryDetails,
+  ReminderDetails,
+} from './calendarEntry';
 import { getTimeOnDay, HOUR_MS, MINUTE_MS, toInstant } from './dates';
 import { getEventRange } from './eventTiming';
 import { EVENING_HOUR } from './reminderPresets';
 import type { ExtractedEvent, ExtractedTask, Screenshot } from './screenshot';
 
-/** The notes end with `itemId`, by which a repeated write finds the first. */
+const REMINDER_MARKER = 'Snapsprig task';
+
+/** Tells whether `entry` is one of the app's reminders, where those are calendar events. */
+export function isReminderEntry({ notes }: CalendarEntry): boolean {
+  return (
+    notes.trimEnd().split('\n').at(-1)?.startsWith(`${REMINDER_MARKER} `) ??
+    false
+  );
+}
+
+/** `lastLine` ends with the item's id, by which a repeated write finds the first. */
 function buildNotes(
   { summary, keyPoints }: Screenshot,
-  itemId: string,
+  lastLine: string,
 ): string {
   const keyPointLines = keyPoints.map(keyPoint => `• ${keyPoint}`).join('\n');
-  return [summary, keyPointLines, `Snapsprig ${itemId}`]
-    .filter(Boolean)
-    .join('\n\n');
+  return [summary, keyPointLines, lastLine].filter(Boolean).join('\n\n');
 }
 
 export function buildEntryDetails(
@@ -30,7 +42,7 @@ export function buildEntryDetails(
     allDay,
     start: allDay ? event.start : toInstant(range.start),
     end: allDay ? (event.end ?? event.start) : toInstant(range.end),
-    notes: buildNotes(screenshot, event.id),
+    notes: buildNotes(screenshot, `Snapsprig ${event.id}`),
     alarmMinutesBefore: (range.start - alarmAt) / MINUTE_MS,
   };
 }
@@ -41,7 +53,7 @@ export function buildReminderDetails(
 ): ReminderDetails {
   return {
     title: task.text,
-    notes: buildNotes(screenshot, task.id),
+    notes: buildNotes(screenshot, `${REMINDER_MARKER} ${task.id}`),
     alarmAt: task.remindAt,
   };
 }

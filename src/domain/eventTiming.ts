@@ -13,7 +13,7 @@ import type { ExtractedEvent } from './screenshot';
 
 export type EventTiming = Pick<ExtractedEvent, 'start' | 'end' | 'allDay'>;
 
-export const DEFAULT_DURATION_MS = HOUR_MS;
+const DEFAULT_DURATION_MS = HOUR_MS;
 
 const NOON_HOUR = 12;
 const HALF_DAY_MS = 12 * HOUR_MS;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   countDaysBetween,
   getTimeOnDay,
+  toEndTimestamp,
   toExactTime,
   toLocalDate,
   toTimestamp,
@@ -61,11 +62,14 @@ export function toggleAllDay(
   timing: EventTiming,
   original: EventTiming,
 ): EventTiming {
-  const getDate = (dateValue: string) => toLocalDate(toTimestamp(dateValue));
   const getTime = (timestamp: number) =>
     toWallTime(timestamp).slice('YYYY-MM-DD'.length);
-  const firstDate = getDate(timing.start);
-  const lastDate = getDate(timing.end ?? timing.start);
+  const firstDate = toLocalDate(toTimestamp(timing.start));
+  // An event that ends at midnight does not reach into the next day.
+  const lastDate =
+    timing.end === null
+      ? firstDate
+      : toLocalDate(toEndTimestamp(timing.end) - 1);
   if (!timing.allDay)
     return normalizeTiming({ allDay: true, start: firstDate, end: lastDate });
 

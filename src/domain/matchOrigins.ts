@@ -28,7 +28,7 @@ function hasSameDate(first: ItemOrigin, second: ItemOrigin): boolean {
 }
 
 /** Scores two origins as the same item. Zero means different items. */
-export type OriginScorer = (first: ItemOrigin, second: ItemOrigin) => number;
+type OriginScorer = (first: ItemOrigin, second: ItemOrigin) => number;
 
 /** The text identifies a task, and the due date breaks a tie. */
 export const scoreTaskOrigins: OriginScorer = (first, second) => {

@@ -58,16 +58,20 @@ export function getReminderPresets(
   return presets.filter(({ alarmAt }) => alarmAt > now);
 }
 
-/** Returns the alarm of `task` under `newDue`: one that was set from the due date follows it. */
+/** Returns the alarm of `task` under `newDue`: one that was set from the due date follows it, but never into the past. */
 export function getAlarmForDue(
   { due, remindAt }: ExtractedTask,
   newDue: string | null,
+  now: number,
 ): string | null {
+  if (newDue === due) return remindAt;
   const presetName = getDuePresets(due).find(
     ({ alarmAt }) => toInstant(alarmAt) === remindAt,
   )?.name;
-  const movedPreset = getDuePresets(newDue).find(
-    ({ name }) => name === presetName,
-  );
+  const futurePresets = presetName
+    ? getDuePresets(newDue).filter(({ alarmAt }) => alarmAt > now)
+    : [];
+  const movedPreset =
+    futurePresets.find(({ name }) => name === presetName) ?? futurePresets[0];
   return movedPreset ? toInstant(movedPreset.alarmAt) : remindAt;
 }

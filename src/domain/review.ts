@@ -18,7 +18,7 @@ export function countItems({ events, tasks }: Items): number {
   return events.length + tasks.length;
 }
 
-export function isPastEvent(event: ExtractedEvent, now: number): boolean {
+function isPastEvent(event: ExtractedEvent, now: number): boolean {
   return event.state === 'pending' && hasEnded(event, now);
 }
 

@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { foldText } from '@snapsprig/contract';
 import type { Screenshot } from './screenshot';
 
@@ -42,14 +41,17 @@ export function searchScreenshots(
   );
 }
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }
 
-const foldCharacter = weakMapMemoize(
-  (character: string) => foldText(character) || ' ',
-);
+const PRINTABLE_ASCII = /^[ -~]$/;
+
+const foldCharacter = (character: string) =>
+  PRINTABLE_ASCII.test(character)
+    ? character.toLowerCase()
+    : foldText(character) || ' ';
 
 /** Splits `text` into runs that do and do not match a term, keeping its original characters. */
 export function splitMatches(
@@ -58,9 +60,7 @@ export function splitMatches(
 ): TextSegment[] {
   // Folding changes lengths, so each character is folded alone, with its combining marks.
   const characters = text.match(/[^][\u0300-\u036f]*/gu) ?? [];
-  const foldedCharacters = characters.map(character =>
-    foldCharacter(character),
-  );
+  const foldedCharacters = characters.map(foldCharacter);
   const foldedText = foldedCharacters.join('');
   const characterIndexes = foldedCharacters.flatMap((folded, index) =>
     Array<number>(folded.length).fill(index),

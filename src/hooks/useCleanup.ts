@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { askToRemoveFromPhotos } from '../interactions/askToRemoveFromPhotos';
-import { runCleanup, selectIsCleanupDue } from '../store/cleanup/cleanupThunks';
+import { selectIsCleanupDue } from '../store/cleanup/cleanupSelectors';
+import { runCleanup } from '../store/cleanup/cleanupThunks';
 import { useAppSelector } from './useAppSelector';
 import { useRunThunk } from './useRunThunk';
 

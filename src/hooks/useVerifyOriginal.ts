@@ -9,7 +9,7 @@ const VERIFICATION_DELAY_MS = 300;
 /** Keeps "Original removed" current for a record on screen. Listing a whole album takes too long. */
 export function useVerifyOriginal(screenshotId: string): void {
   const runThunk = useRunThunk();
-  // `now` changes on each return to the app, when Photos may have changed.
+  // `now` changes every minute, and on each return to the app.
   const now = useNow();
   useEffect(() => {
     const timer = setTimeout(

@@ -4,10 +4,10 @@ import type { Screenshot } from '../domain/screenshot';
 import { formatCount } from '../format/formatCount';
 import { verifyOriginals } from '../store/cleanup/verifyOriginals';
 import { deleteScreenshots } from '../store/library/deleteScreenshots';
-import type { AsyncThunk } from '../store/types';
+import type { AppAsyncThunk } from '../store/types';
 
 const describeOriginals =
-  (screenshots: readonly Screenshot[]): AsyncThunk<string> =>
+  (screenshots: readonly Screenshot[]): AppAsyncThunk<string> =>
   async dispatch => {
     const statuses = await dispatch(verifyOriginals(screenshots));
     const subject = statuses.length === 1 ? 'The original' : 'An original';
@@ -20,7 +20,7 @@ const describeOriginals =
 
 /** Deletes records once the user has been told whether that destroys the last copy of an image. */
 export const confirmDeletion =
-  (screenshots: readonly Screenshot[]): AsyncThunk<boolean> =>
+  (screenshots: readonly Screenshot[]): AppAsyncThunk<boolean> =>
   async dispatch => {
     const ids = screenshots.map(({ id }) => id);
     const description = await dispatch(describeOriginals(screenshots));

@@ -1,8 +1,8 @@
 import { showToast } from '../components/Toast/showToast';
-import type { AsyncThunk } from '../store/types';
+import type { AppAsyncThunk } from '../store/types';
 
 export const copyText =
-  (text: string): AsyncThunk =>
+  (text: string): AppAsyncThunk =>
   async (_dispatch, _getState, { clipboard }) => {
     await clipboard.copyText(text);
     showToast({ message: 'Copied' });

@@ -4,7 +4,7 @@ import {
   type EventSheetAction,
 } from '../components/EventSheet/EventSheet';
 import { showOverlay } from '../components/Overlay/overlayStack';
-import { type Conflict, needsAnswer } from '../domain/conflicts';
+import { type Conflict, requiresConfirmation } from '../domain/conflicts';
 import { getTimeOnDay, toWallTime } from '../domain/dates';
 import { createBlankEvent } from '../domain/items';
 import type { ExtractedEvent } from '../domain/screenshot';
@@ -19,7 +19,7 @@ import {
   saveEvent,
 } from '../store/items/eventThunks';
 import { combineUndos } from '../store/items/undo';
-import { createDecision, type Decision } from './decisions';
+import { createDecision, type Decision, type Outcome } from './decisions';
 
 function askAboutConflict({ kind, entry }: Conflict, now: number) {
   const description = `Your calendar has “${entry.title}” at that time: ${formatTiming(entry, now)}.`;
@@ -39,7 +39,7 @@ const addToCalendar =
   async (dispatch, _getState, { clock }) => {
     await dispatch(requirePermission('calendar'));
     const conflict = await dispatch(checkConflict(event));
-    if (conflict && needsAnswer(conflict)) {
+    if (conflict && requiresConfirmation(conflict)) {
       const answer = await askAboutConflict(conflict, clock.now());
       if (answer === undefined) return undefined;
       if (answer === 'link')
@@ -59,16 +59,26 @@ const createSaveAction = (
   label: string,
 ): EventSheetAction => ({
   label,
-  decide: fields =>
-    createDecision(`Saved ${fields.title}`, saveEvent(event, fields)),
+  buildDecision: fields =>
+    createDecision(
+      event.isLinked
+        ? 'Saved. Your calendar entry is unchanged.'
+        : `Saved ${fields.title}`,
+      saveEvent(event, fields),
+    ),
 });
 
-/** Saves the fields first, so that they outlast a refused or failed calendar write. */
+/** If the event is not added after all, the fields stay in the open sheet and nowhere else. */
 const createAddAction = (event: ExtractedEvent): EventSheetAction => ({
   label: 'Add event',
-  decide: fields => async dispatch => {
+  buildDecision: fields => async dispatch => {
     const undoSave = await dispatch(saveEvent(event, fields));
-    const outcome = await dispatch(addToCalendar({ ...event, ...fields }));
+    let outcome: Outcome | undefined;
+    try {
+      outcome = await dispatch(addToCalendar({ ...event, ...fields }));
+    } finally {
+      if (!outcome && undoSave) await dispatch(undoSave);
+    }
     return (
       outcome && { ...outcome, undo: combineUndos([undoSave, outcome.undo]) }
     );
@@ -111,7 +121,7 @@ export const composeEvent =
     );
   };
 
-export const declineEvent = (event: ExtractedEvent) =>
+export const createDismissDecision = (event: ExtractedEvent) =>
   createDecision(`Dismissed ${event.title}`, dismissEvent(event));
 
 export const reverseEventDecision = (event: ExtractedEvent) =>

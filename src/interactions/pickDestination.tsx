@@ -2,7 +2,7 @@ import { ColorDot } from '../components/ColorDot/ColorDot';
 import { pickOption } from '../components/OptionSheet/pickOption';
 import type { DestinationKind } from '../store/device/readDestinations';
 import { resolveDestinations } from '../store/items/destinations';
-import type { AsyncThunk } from '../store/types';
+import type { AppAsyncThunk } from '../store/types';
 
 /** Lets the user choose a calendar or a reminder list, and resolves with its id. */
 export const pickDestination =
@@ -10,7 +10,7 @@ export const pickDestination =
     kind: DestinationKind,
     title: string,
     currentId: string | null = null,
-  ): AsyncThunk<string | undefined> =>
+  ): AppAsyncThunk<string | undefined> =>
   async dispatch => {
     const { destinations, target } = await dispatch(
       resolveDestinations(kind, currentId),

@@ -5,7 +5,7 @@ import {
   type RestoreOutcome,
   restorePurchases,
 } from '../store/entitlement/entitlementThunks';
-import type { AsyncThunk } from '../store/types';
+import type { AppAsyncThunk } from '../store/types';
 import { FAILURE_MESSAGES } from './showFailure';
 
 const OUTCOME_TOASTS: Record<
@@ -44,9 +44,9 @@ const OUTCOME_TOASTS: Record<
 };
 
 export const buyPro =
-  (productId: string): AsyncThunk =>
+  (productId: string): AppAsyncThunk =>
   async dispatch =>
     showToast(OUTCOME_TOASTS[await dispatch(purchasePro(productId))]);
 
-export const restorePro = (): AsyncThunk => async dispatch =>
+export const restorePro = (): AppAsyncThunk => async dispatch =>
   showToast(OUTCOME_TOASTS[await dispatch(restorePurchases())]);

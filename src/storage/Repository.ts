@@ -19,7 +19,7 @@ const pendingDeletionSchema = z.object({
   screenshotIds: z.array(z.string()),
   includesAllData: z.boolean(),
 });
-export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
+type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 
 export interface StoredData {
   screenshots: Screenshot[];

@@ -35,7 +35,7 @@ export class VersionedStorage {
       text = this.store.getString(key);
       if (text === undefined) return undefined;
       const { version, data } = envelopeSchema.parse(JSON.parse(text));
-      // A value from a later release stays under its key, where that release will find it again.
+      // A value from a later release is not corrupt, so it is skipped without being moved.
       if (version <= FORMAT_VERSION) return schema.parse(data);
     } catch {
       // A failed read says nothing about the value, which the next launch may read.

@@ -6,10 +6,10 @@ import { resumeDeletion } from './library/deleteScreenshots';
 import { runUnattended } from './notices/runUnattended';
 import { storageLoaded } from './storageActions';
 import { scanForScreenshots } from './sync/autoSync';
-import type { AppThunk, AsyncThunk } from './types';
+import type { AppThunk, AppAsyncThunk } from './types';
 
 /** Reads everything that can change while the app is not running, then runs auto-sync. */
-export const refreshFromDevice = (): AsyncThunk => async dispatch => {
+export const refreshFromDevice = (): AppAsyncThunk => async dispatch => {
   dispatch(refreshClock());
   dispatch(invalidateTags(['Photos', 'Calendar', 'Destinations']));
   await Promise.all([

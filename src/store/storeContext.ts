@@ -3,7 +3,7 @@ import type { Services } from '../services/Services';
 import { Repository } from '../storage/Repository';
 import type { PreparationResult } from './queue/prepareUploads';
 
-export interface CancellableWork<Result> {
+interface CancellableWork<Result> {
   controller: AbortController;
   result: Promise<Result>;
 }

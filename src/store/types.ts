@@ -14,4 +14,4 @@ export type AppThunk<Result = void> = ThunkAction<
   StoreContext,
   UnknownAction
 >;
-export type AsyncThunk<Result = void> = AppThunk<Promise<Result>>;
+export type AppAsyncThunk<Result = void> = AppThunk<Promise<Result>>;

@@ -1,7 +1,7 @@
 import { COLORS, type Colors } from './colors';
 
 /** A fill and the text color that is readable on it. */
-export interface Tone {
+interface Tone {
   background: string;
   foreground: string;
 }

@@ -8,7 +8,7 @@ function createTheme(scheme: 'light' | 'dark') {
   return { scheme, colors, tones: createTones(colors, scheme === 'dark') };
 }
 
-export type Theme = ReturnType<typeof createTheme>;
+type Theme = ReturnType<typeof createTheme>;
 
 export const THEMES = {
   light: createTheme('light'),

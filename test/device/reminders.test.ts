@@ -1,6 +1,6 @@
-import { createAndroidReminders } from '../../src/device/calendar/createAndroidReminders';
 import { createCalendar } from '../../src/device/calendar/createCalendar';
 import { createIosReminders } from '../../src/device/calendar/createIosReminders';
+import { createCalendarReminders } from '../../src/services/createCalendarReminders';
 import { createCalendarEventsDouble } from './doubles/calendarEvents';
 import { createExpoCalendarDouble } from './doubles/expoCalendar';
 import { createNativeError } from './doubles/nativeError';
@@ -25,7 +25,7 @@ function setUpAndroid(now = Date.parse(ALARM_AT) - 1) {
   const { library, events: stored } = createCalendarEventsDouble(ANDROID);
   const calendar = createCalendar(async () => library, ANDROID);
   return {
-    reminders: createAndroidReminders(calendar, { now: () => now }),
+    reminders: createCalendarReminders(calendar, { now: () => now }),
     stored,
   };
 }

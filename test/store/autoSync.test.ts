@@ -8,11 +8,9 @@ import {
   deleteScreenshots,
 } from '../../src/store/library/deleteScreenshots';
 import { cancelQueue } from '../../src/store/queue/cancelQueue';
-import {
-  selectSkippedAssets,
-  setAutoSync,
-} from '../../src/store/sync/autoSync';
+import { setAutoSync } from '../../src/store/sync/autoSync';
 import { runBackgroundSync } from '../../src/store/sync/runBackgroundSync';
+import { selectSkippedAssets } from '../../src/store/sync/syncSelectors';
 import { createPhoto } from '../support/records';
 import { advanceTime, flushPromises } from './support/fakeTimers';
 import { TestApp } from './support/TestApp';
@@ -41,6 +39,20 @@ test('queues each new screenshot once, also one that arrives late, and never the
   await addScreenshot(app, 'late', 30 * MINUTE_MS);
   await addScreenshot(app, 'backlog', HOUR_MS + 1);
   expect(app.records).toMatchObject([{ assetId: 'new' }, { assetId: 'late' }]);
+});
+
+test('finds the screenshots that limited access hid, once access is full', async () => {
+  const app = await launchWithAutoSync();
+  const { permissions } = app.phone.getState();
+  app.phone.setState({ permissions: { ...permissions, photos: 'limited' } });
+  await addScreenshot(app, 'hidden');
+  await advanceTime(72 * HOUR_MS);
+  await app.relaunch();
+  expect(app.records).toEqual([]);
+
+  changeOutsideApp(app.phone, { permissions });
+  await flushPromises();
+  expect(app.records).toMatchObject([{ assetId: 'hidden' }]);
 });
 
 test('does not upload what was captured while it was off', async () => {

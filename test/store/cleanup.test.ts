@@ -1,8 +1,8 @@
 import { createPermissions } from '../../dev/fakes/phone';
 import { changeOutsideApp, deletePhoto } from '../../dev/fakes/phoneActions';
+import { selectIsCleanupDue } from '../../src/store/cleanup/cleanupSelectors';
 import {
   runCleanup,
-  selectIsCleanupDue,
   setCleanupEnabled,
 } from '../../src/store/cleanup/cleanupThunks';
 import { removeFromPhotos } from '../../src/store/cleanup/removeFromPhotos';

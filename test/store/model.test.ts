@@ -1,10 +1,8 @@
 // MODEL_RUN_COUNT sets the number of sequences, and MODEL_SEED selects other ones.
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../src/domain/dates';
-import {
-  runCleanup,
-  selectIsCleanupDue,
-} from '../../src/store/cleanup/cleanupThunks';
+import { selectIsCleanupDue } from '../../src/store/cleanup/cleanupSelectors';
+import { runCleanup } from '../../src/store/cleanup/cleanupThunks';
 import { createPhoto, createRecord } from '../support/records';
 import {
   type Command,

@@ -1,3 +1,4 @@
+import { padNumber } from '../../domain/dates';
 import { uses24HourClock } from '../../format/formatDates';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -8,8 +9,6 @@ export interface TimeEntry {
   minute: string;
   period: 'AM' | 'PM' | null;
 }
-
-const padNumber = (value: number) => String(value).padStart(2, '0');
 
 /** Converts minutes since midnight, wrapping around the day. */
 export function toTimeEntry(minuteOfDay: number): TimeEntry {

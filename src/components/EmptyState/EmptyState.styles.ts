@@ -3,5 +3,4 @@ import { StyleSheet } from 'react-native';
 export const styles = StyleSheet.create({
   container: { paddingTop: 88, paddingBottom: 24 },
   text: { width: '100%', maxWidth: 310 },
-  loading: { padding: 40 },
 });

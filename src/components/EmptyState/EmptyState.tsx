@@ -1,8 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator } from 'react-native';
 import { GAP } from '../../theme/metrics';
 import type { ToneName } from '../../theme/tones';
-import { useTheme } from '../../theme/useTheme';
 import { Button, type ButtonProps } from '../Button/Button';
 import { IconTile } from '../IconTile/IconTile';
 import { Column } from '../Layout/Layout';
@@ -38,17 +36,5 @@ export function EmptyState({
       </Column>
       {action && <Button {...action} />}
     </Column>
-  );
-}
-
-export function LoadingState({ label }: { label: string }) {
-  const { colors } = useTheme();
-  return (
-    <ActivityIndicator
-      aria-label={label}
-      size="large"
-      color={colors.primary}
-      style={styles.loading}
-    />
   );
 }

@@ -4,12 +4,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import type { ExtractedEvent } from '../../domain/screenshot';
-import { useDecide } from '../../hooks/useDecide';
+import { useRunDecision } from '../../hooks/useRunDecision';
 import type { Decision } from '../../interactions/decisions';
 import {
   approveEvent,
   confirmEvent,
-  declineEvent,
+  createDismissDecision,
   editEvent,
   reverseEventDecision,
 } from '../../interactions/eventInteractions';
@@ -36,7 +36,7 @@ export function EventActions({
 }) {
   const styles = useStyles();
   const { isCompact } = useTextLayout();
-  const runDecision = useDecide();
+  const runDecision = useRunDecision();
   const [isLocked, setIsLocked] = useState(false);
   const scheduleUnlock = useDebouncedCallback(
     () => setIsLocked(false),
@@ -45,7 +45,7 @@ export function EventActions({
   const isPending = event.state === 'pending';
 
   // A decision puts its reversal under the finger, which the rest of a double tap must not hit.
-  const decide = (decision: Decision) => {
+  const runLockedDecision = (decision: Decision) => {
     setIsLocked(true);
     scheduleUnlock();
     return runDecision(decision);
@@ -60,7 +60,9 @@ export function EventActions({
           icon={CalendarPlus}
           style={styles.mainAction}
           onPress={() =>
-            decide(alwaysConfirms ? confirmEvent(event) : approveEvent(event))
+            runLockedDecision(
+              alwaysConfirms ? confirmEvent(event) : approveEvent(event),
+            )
           }
         />
       )}
@@ -73,15 +75,17 @@ export function EventActions({
           label={isPending ? 'Dismiss' : getReversalLabel(event)}
           variant="subtle"
           onPress={() =>
-            decide(
-              isPending ? declineEvent(event) : reverseEventDecision(event),
+            runLockedDecision(
+              isPending
+                ? createDismissDecision(event)
+                : reverseEventDecision(event),
             )
           }
         />
         <IconButton
           icon={Pencil}
           label="Edit event"
-          onPress={() => decide(editEvent(event))}
+          onPress={() => runLockedDecision(editEvent(event))}
         />
       </Row>
     </Row>

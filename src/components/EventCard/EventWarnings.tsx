@@ -6,7 +6,7 @@ import type { ExtractedEvent } from '../../domain/screenshot';
 import { formatAmbiguities, formatConflict } from '../../format/formatEvents';
 import { useAppSelector, useNow } from '../../hooks/useAppSelector';
 import { useConflict } from '../../hooks/useConflict';
-import { selectIsAlreadyAdded } from '../../store/review/reviewSelectors';
+import { selectIsAlreadyAdded } from '../../store/items/itemSelectors';
 import { Chip, type ChipProps } from '../Chip/Chip';
 import { Row } from '../Layout/Layout';
 

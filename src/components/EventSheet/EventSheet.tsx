@@ -11,7 +11,7 @@ import { useNow } from '../../hooks/useAppSelector';
 import { useConflict } from '../../hooks/useConflict';
 import { useDecisionSheet } from '../../hooks/useDecisionSheet';
 import { useDestination } from '../../hooks/useDestination';
-import { useRunThunk } from '../../hooks/useRunThunk';
+import { useRunExclusively } from '../../hooks/useRunExclusively';
 import type { Decision, Outcome } from '../../interactions/decisions';
 import { pickDestination } from '../../interactions/pickDestination';
 import { Button } from '../Button/Button';
@@ -27,7 +27,7 @@ import { TimingFields } from './TimingFields';
 
 export interface EventSheetAction {
   label: string;
-  decide: (fields: EventFields) => Decision;
+  buildDecision: (fields: EventFields) => Decision;
 }
 
 interface EventSheetProps {
@@ -45,7 +45,7 @@ export function EventSheet({
   close,
 }: EventSheetProps) {
   const now = useNow();
-  const runThunk = useRunThunk();
+  const runExclusively = useRunExclusively();
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(eventFieldsSchema),
     defaultValues: { ...event, location: event.location ?? '' },
@@ -70,7 +70,7 @@ export function EventSheet({
     }
   };
   const pickCalendar = async () => {
-    const pickedId = await runThunk(
+    const pickedId = await runExclusively(
       pickDestination('calendar', 'Calendar', calendarId),
     );
     if (pickedId) setValue('calendarId', pickedId, { shouldDirty: true });
@@ -80,14 +80,16 @@ export function EventSheet({
     <Sheet
       title={sheetTitle}
       onDismiss={dismissSheet}
-      footer={actions.map(({ label, decide }, index) => (
+      footer={actions.map(({ label, buildDecision }, index) => (
         <Button
           key={label}
           label={label}
           {...(index === 0
             ? { isLarge: true, isBusy }
             : { variant: 'subtle', disabled: isBusy })}
-          onPress={handleSubmit(fields => submitDecision(decide(fields)))}
+          onPress={handleSubmit(fields =>
+            submitDecision(buildDecision(fields)),
+          )}
         />
       ))}
     >

@@ -1,5 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { getAlternativeDates } from '../../domain/alternativeDates';
+import { getAlternativeTimings } from '../../domain/alternativeTimings';
 import { toWallTime } from '../../domain/dates';
 import { type EventTiming, getEventRange } from '../../domain/eventTiming';
 import { moveStart, toggleAllDay } from '../../domain/itemForms';
@@ -29,7 +29,7 @@ export function TimingFields({
 }: TimingFieldsProps) {
   const now = useNow();
   const ambiguities = timing.start === event.start ? event.dateAmbiguities : [];
-  const alternativeStarts = getAlternativeDates(timing.start, ambiguities);
+  const alternatives = getAlternativeTimings(timing, ambiguities);
   const end =
     timing.end ??
     (timing.allDay ? timing.start : toWallTime(getEventRange(timing).end));
@@ -60,13 +60,13 @@ export function TimingFields({
           warning={formatAmbiguities(ambiguities)}
           onPress={pickStart}
         >
-          {alternativeStarts.map(start => (
+          {alternatives.map(alternative => (
             <Button
-              key={start}
-              label={`Use ${toMidSentence(formatDateValue(start, now))}`}
+              key={alternative.start}
+              label={`Use ${toMidSentence(formatDateValue(alternative.start, now))}`}
               variant="outline"
               icon={ArrowLeftRight}
-              onPress={() => onChange(moveStart(timing, start))}
+              onPress={() => onChange(alternative)}
             />
           ))}
         </SelectField>

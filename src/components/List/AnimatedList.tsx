@@ -9,6 +9,9 @@ import { usePagedItems } from './usePagedItems';
 /** The height of the mounted rows, as a multiple of the list's own. */
 const WINDOW_SIZE = 3;
 
+/** An entry that is inserted above the visible ones does not move them, unless the list is at its top. */
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 1 };
+
 interface AnimatedRowProps {
   entry: LeavingItem<object>;
   renderContent: () => ReactNode;
@@ -58,6 +61,7 @@ export function AnimatedList<Entry extends { key: string }>({
       )}
       initialNumToRender={initialEntryCount}
       maxToRenderPerBatch={initialEntryCount}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       windowSize={WINDOW_SIZE}
       ListFooterComponent={footer}
       {...listProps}

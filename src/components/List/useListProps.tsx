@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { GAP } from '../../theme/metrics';
 import { Column } from '../Layout/Layout';
@@ -12,7 +13,8 @@ export function useListProps(
   useScrollToTop(listRef);
   return {
     contentContainerStyle: useListContentStyle(),
-    keyboardDismissMode: 'on-drag',
+    // In a browser, `keyboardDismissMode` also blurs the input when the app scrolls the list.
+    onScrollBeginDrag: () => Keyboard.dismiss(),
     keyboardShouldPersistTaps: 'handled',
     ListHeaderComponent: header ? (
       <Column gutters gap={GAP} style={{ paddingBottom: GAP }}>

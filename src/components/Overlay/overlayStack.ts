@@ -27,6 +27,7 @@ export function subscribeToOverlays(listener: () => void): () => void {
   notifyHost = listener;
   return () => {
     notifyHost = undefined;
+    for (const overlay of overlays) overlay.onClosed();
     overlays = [];
   };
 }

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { countItems, type Items } from '../../domain/review';
 import { formatNumber, formatCount } from '../../format/formatCount';
-import { useDecide } from '../../hooks/useDecide';
+import { useRunDecision } from '../../hooks/useRunDecision';
 import { createDecision } from '../../interactions/decisions';
 import { dismissPastItems } from '../../store/review/reviewThunks';
 import { Button } from '../Button/Button';
@@ -19,7 +19,7 @@ interface PastHeaderProps {
 
 /** Heads the collapsed section of ended events and stale tasks. */
 export function PastHeader({ items, isExpanded, onToggle }: PastHeaderProps) {
-  const decide = useDecide();
+  const runDecision = useRunDecision();
   const itemCount = countItems(items);
   return (
     <Row gutters wrap spread gap={4}>
@@ -40,7 +40,7 @@ export function PastHeader({ items, isExpanded, onToggle }: PastHeaderProps) {
         label="Dismiss all"
         variant="link"
         onPress={() =>
-          decide(
+          runDecision(
             createDecision(
               `Dismissed ${formatCount(itemCount, 'past item')}`,
               dismissPastItems(items),

@@ -6,7 +6,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, View } from 'react-native';
 import { formatNumber, formatCount } from '../../format/formatCount';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useRunThunk } from '../../hooks/useRunThunk';
+import { useRunDecision } from '../../hooks/useRunDecision';
+import { createDecision } from '../../interactions/decisions';
 import { selectEntitlementStatus } from '../../store/entitlement/entitlementSelectors';
 import { cancelQueue } from '../../store/queue/cancelQueue';
 import {
@@ -54,7 +55,7 @@ export function QueueBanner({ isOnRecord }: QueueBannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const runThunk = useRunThunk();
+  const runDecision = useRunDecision();
   const status = useAppSelector(selectQueueStatus);
   const queuedCount = useAppSelector(selectQueuedCount);
   const settledCount = useAppSelector(selectSettledCount);
@@ -63,7 +64,13 @@ export function QueueBanner({ isOnRecord }: QueueBannerProps) {
 
   const cancelAction: ButtonProps = {
     label: isOnRecord && queuedCount > 1 ? 'Cancel all' : 'Cancel',
-    onPress: () => runThunk(cancelQueue()),
+    onPress: () =>
+      runDecision(
+        createDecision(
+          `Cancelled ${formatCount(queuedCount, 'screenshot')}`,
+          cancelQueue(),
+        ),
+      ),
   };
   if (status !== 'running') {
     const { title, icon, condition } = WAITING_NOTICES[status];

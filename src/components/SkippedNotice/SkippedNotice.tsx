@@ -4,8 +4,8 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAvailableQuota } from '../../hooks/useAvailableQuota';
 import { useProcessAssets } from '../../hooks/useProcessAssets';
 import { useRunThunk } from '../../hooks/useRunThunk';
-import { selectSkippedAssets } from '../../store/sync/autoSync';
 import { ignoreAssets } from '../../store/sync/ignoreAssets';
+import { selectSkippedAssets } from '../../store/sync/syncSelectors';
 import { Notice } from '../Notice/Notice';
 
 /** Offers the screenshots that auto-sync skipped for lack of quota. */

@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import type { ExtractedTask } from '../../domain/screenshot';
-import { useDecide } from '../../hooks/useDecide';
+import { useRunDecision } from '../../hooks/useRunDecision';
 import {
   chooseReminder,
   editTask,
@@ -32,16 +32,16 @@ export const TaskRow = memo(function TaskRow({
   isExpanded,
   source,
 }: TaskRowProps) {
-  const decide = useDecide();
+  const runDecision = useRunDecision();
   const isDone = task.state === 'done';
   const isReminded = task.state === 'reminded';
   const summary = <TaskSummary task={task} sourceTitle={source?.title} />;
-  const toggleDone = () => decide(toggleTask(task));
-  const openEditor = () => decide(editTask(task));
+  const toggleDone = () => runDecision(toggleTask(task));
+  const openEditor = () => runDecision(editTask(task));
   const reminderAction = {
     label: isReminded ? 'Change reminder' : 'Create reminder',
     icon: isReminded ? BellRing : BellPlus,
-    onPress: () => decide(chooseReminder(task)),
+    onPress: () => runDecision(chooseReminder(task)),
   };
 
   return (

@@ -16,11 +16,11 @@ import { askToRemoveFromPhotos } from '../../interactions/askToRemoveFromPhotos'
 import { confirmDeletion } from '../../interactions/confirmDeletion';
 import { removeFromPhotos } from '../../store/cleanup/removeFromPhotos';
 import { selectIsPro } from '../../store/entitlement/entitlementSelectors';
-import { updateScreenshot } from '../../store/library/saveScreenshots';
-import type { AppThunk, AsyncThunk } from '../../store/types';
+import { reopenReview } from '../../store/review/reviewThunks';
+import type { AppThunk, AppAsyncThunk } from '../../store/types';
 
 const removeOriginal =
-  (screenshot: Screenshot): AsyncThunk =>
+  (screenshot: Screenshot): AppAsyncThunk =>
   async (dispatch, _getState, { photoLibrary }) => {
     if (!photoLibrary.confirmsDeletion && !(await askToRemoveFromPhotos(1)))
       return;
@@ -35,7 +35,7 @@ const removeOriginal =
 const moveToReview =
   ({ id }: Screenshot): AppThunk =>
   dispatch => {
-    dispatch(updateScreenshot(id, () => ({ reviewedAt: null })));
+    dispatch(reopenReview([id]));
     showToast({ message: 'Moved back to Review' });
   };
 

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { Category } from '@snapsprig/contract';
 import Images from 'lucide-react-native/icons/images';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { TabHeader } from '../../components/Header/TabHeader';
 import { List } from '../../components/List/List';
@@ -11,11 +11,12 @@ import { QuotaBadge } from '../../components/QuotaBadge/QuotaBadge';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenshotRow } from '../../components/ScreenshotRow/ScreenshotRow';
 import { SearchButton } from '../../components/SearchField/SearchField';
-import { hasResult, type Screenshot } from '../../domain/screenshot';
+import type { Screenshot } from '../../domain/screenshot';
 import { formatDate } from '../../format/formatDates';
 import { useAddScreenshotsAction } from '../../hooks/useAddScreenshotsAction';
 import { useAppSelector, useNow } from '../../hooks/useAppSelector';
 import type { TabParamList } from '../../navigation/routes';
+import { selectScreenshotsInCategory } from '../../store/library/librarySelectors';
 import { selectScreenshots } from '../../store/library/librarySlice';
 import { CATEGORY_APPEARANCE } from '../../theme/categoryAppearance';
 import { CategoryFilter } from './components/CategoryFilter';
@@ -33,8 +34,9 @@ export function LibraryScreen({
 }: BottomTabScreenProps<TabParamList, 'Library'>) {
   const now = useNow();
   const addAction = useAddScreenshotsAction();
-  const screenshots = useAppSelector(selectScreenshots);
-  const isEmpty = screenshots.length === 0;
+  const isEmpty = useAppSelector(
+    state => selectScreenshots(state).length === 0,
+  );
   const category = isEmpty ? null : (route.params?.category ?? null);
   const setCategory = useCallback(
     (nextCategory: Category | null) =>
@@ -42,18 +44,11 @@ export function LibraryScreen({
     [navigation],
   );
 
-  const visibleScreenshots = useMemo(
-    () =>
-      category === null
-        ? screenshots
-        : screenshots.filter(
-            screenshot =>
-              screenshot.category === category && hasResult(screenshot),
-          ),
-    [category, screenshots],
+  const screenshots = useAppSelector(state =>
+    selectScreenshotsInCategory(state, category),
   );
-
-  const pagedScreenshots = usePagedItems(visibleScreenshots);
+  const viewKey = category ?? 'all';
+  const pagedScreenshots = usePagedItems(screenshots, viewKey);
 
   const header = (
     <>
@@ -99,7 +94,7 @@ export function LibraryScreen({
     <Screen>
       <List
         {...pagedScreenshots}
-        viewKey={category ?? 'all'}
+        viewKey={viewKey}
         keyExtractor={getKey}
         renderItem={renderRow}
         header={header}

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button/Button';
-import { LoadingState } from '../../components/EmptyState/EmptyState';
 import { StackHeader } from '../../components/Header/StackHeader';
 import { LegalLinks } from '../../components/LegalLinks/LegalLinks';
+import { LoadingState } from '../../components/LoadingState/LoadingState';
 import { Notice } from '../../components/Notice/Notice';
 import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
@@ -19,7 +19,7 @@ import type { Product } from '../../services/Billing';
 import { useGetProductsQuery } from '../../store/device/deviceQueries';
 import { selectIsPro } from '../../store/entitlement/entitlementSelectors';
 import { enqueueAssets } from '../../store/queue/enqueueAssets';
-import type { AsyncThunk } from '../../store/types';
+import type { AppAsyncThunk } from '../../store/types';
 import { Benefits } from './components/Benefits';
 import { PERIOD_LABELS, ProductOptions } from './components/ProductOptions';
 
@@ -52,7 +52,7 @@ export function PaywallScreen({
     else navigation.goBack();
   }, [isPro, navigation, pendingAssets, runThunk]);
 
-  const runTransaction = async (transaction: AsyncThunk) => {
+  const runTransaction = async (transaction: AppAsyncThunk) => {
     setIsBusy(true);
     await runThunk(transaction);
     setIsBusy(false);

@@ -1,10 +1,8 @@
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
-import {
-  EmptyState,
-  LoadingState,
-} from '../../components/EmptyState/EmptyState';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { StackHeader } from '../../components/Header/StackHeader';
+import { LoadingState } from '../../components/LoadingState/LoadingState';
 import { PHOTO_ACCESS_DENIED_TEXT } from '../../components/PhotoAccessNotice/PhotoAccessNotice';
 import { QuotaBadge } from '../../components/QuotaBadge/QuotaBadge';
 import { Screen } from '../../components/Screen/Screen';

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { CardSegment } from '../../components/CardSegment/CardSegment';
 import { TabHeader } from '../../components/Header/TabHeader';
@@ -17,10 +17,13 @@ import { buildReviewEntries, type ReviewEntry } from './reviewEntries';
 import { useStableOrder } from './useStableOrder';
 
 export function ReviewScreen() {
-  const isFocused = useIsFocused();
+  // Unlike focus, this stays true while Detail covers the tab.
+  const isSelected = useNavigationState(
+    ({ index, routes }) => routes[index]?.name === 'Review',
+  );
   const feed = useAppSelector(selectReviewFeed);
-  const cards = useStableOrder(feed.cards, isFocused);
-  const summaries = useStableOrder(feed.summaries, isFocused);
+  const cards = useStableOrder(feed.cards, isSelected);
+  const summaries = useStableOrder(feed.summaries, isSelected);
   const [isPastExpanded, setIsPastExpanded] = useState(false);
   const { past } = feed;
   const entries = useMemo(
@@ -65,7 +68,7 @@ export function ReviewScreen() {
     <Screen>
       <AnimatedList
         entries={entries}
-        viewKey={isFocused ? 'focused' : 'hidden'}
+        viewKey={isSelected ? 'selected' : 'hidden'}
         initialEntryCount={3}
         renderEntry={renderEntry}
         header={<TabHeader title="Review" caption="Due soon, then newest" />}

@@ -1,13 +1,15 @@
 import { askChoice } from '../../components/ConfirmDialog/ConfirmDialog';
 import { showOverlay } from '../../components/Overlay/overlayStack';
+import { getFailureKind } from '../../domain/OperationError';
 import { getUndecidedItems } from '../../domain/review';
 import type { ExtractedEvent, Screenshot } from '../../domain/screenshot';
 import { formatTiming } from '../../format/formatEvents';
 import type { Decision, Outcome } from '../../interactions/decisions';
 import {
   approveEvent,
-  declineEvent,
+  createDismissDecision,
 } from '../../interactions/eventInteractions';
+import { FAILURE_MESSAGES } from '../../interactions/showFailure';
 import { requirePermission } from '../../store/device/deviceThunks';
 import { checkCandidates } from '../../store/items/addEvents';
 import { combineUndos } from '../../store/items/undo';
@@ -37,7 +39,7 @@ function askAboutPendingEvents(events: readonly ExtractedEvent[], now: number) {
     },
     [
       { label: 'Add', value: approveEvent },
-      { label: 'Dismiss', value: declineEvent, variant: 'outline' },
+      { label: 'Dismiss', value: createDismissDecision, variant: 'outline' },
     ],
   );
 }
@@ -53,15 +55,24 @@ export const finishReview =
         ? await askAboutPendingEvents(events, clock.now())
         : undefined;
 
-    for (const event of events) {
-      const outcome = decideEvent && (await dispatch(decideEvent(event)));
-      if (!outcome) break;
-      outcomes.push(outcome);
-    }
-    if (outcomes.length === events.length) {
+    try {
+      for (const event of events) {
+        const outcome = decideEvent && (await dispatch(decideEvent(event)));
+        if (!outcome) break;
+        outcomes.push(outcome);
+      }
+      if (outcomes.length === events.length) {
+        outcomes.push({
+          message: `Reviewed ${screenshot.title}`,
+          undo: dispatch(markReviewed([screenshot])),
+        });
+      }
+    } catch (error) {
+      if (outcomes.length === 0) throw error;
       outcomes.push({
-        message: `Reviewed ${screenshot.title}`,
-        undo: dispatch(markReviewed([screenshot])),
+        kind: 'error',
+        message: FAILURE_MESSAGES[getFailureKind(error)],
+        undo: null,
       });
     }
 

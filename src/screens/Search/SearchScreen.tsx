@@ -11,10 +11,10 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenshotRow } from '../../components/ScreenshotRow/ScreenshotRow';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { Text } from '../../components/Text/Text';
-import { searchScreenshots, splitTerms } from '../../domain/search';
+import { splitTerms } from '../../domain/search';
 import { formatCount } from '../../format/formatCount';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectScreenshots } from '../../store/library/librarySlice';
+import { selectSearchResults } from '../../store/library/librarySelectors';
 
 const DEBOUNCE_MS = 200;
 
@@ -23,13 +23,9 @@ const SearchResults = memo(function SearchResults({
 }: {
   query: string;
 }) {
-  const screenshots = useAppSelector(selectScreenshots);
   const terms = useMemo(() => splitTerms(query), [query]);
-  const results = useMemo(
-    () => searchScreenshots(screenshots, terms),
-    [screenshots, terms],
-  );
-  const pagedResults = usePagedItems(results);
+  const results = useAppSelector(state => selectSearchResults(state, terms));
+  const pagedResults = usePagedItems(results, query);
   return (
     <List
       {...pagedResults}

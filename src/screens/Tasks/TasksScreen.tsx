@@ -14,7 +14,7 @@ import type { TaskGroups } from '../../domain/taskGroups';
 import { formatNumber, joinParts } from '../../format/formatCount';
 import { useAddScreenshotsAction } from '../../hooks/useAddScreenshotsAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectTaskGroups } from '../../store/review/reviewSelectors';
+import { selectTaskGroups } from '../../store/items/itemSelectors';
 import {
   buildTaskEntries,
   countOpenTasks,

@@ -7,11 +7,11 @@ import {
   updateScreenshots,
 } from '../library/saveScreenshots';
 import { IMAGE_LOAD_TIMEOUT_MS, storeImage } from '../library/storedImages';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import { verifyOriginal } from './verifyOriginals';
 
 const archiveOriginal =
-  ({ id, assetId }: Screenshot): AsyncThunk =>
+  ({ id, assetId }: Screenshot): AppAsyncThunk =>
   async (dispatch, _getState, { imagePreparer, photoLibrary }) => {
     const image = await imagePreparer.loadImage(
       photoLibrary.resolveUri(assetId),
@@ -24,7 +24,7 @@ const archiveOriginal =
 
 /** Frees the archived image of a record whose original is known to be in Photos. */
 const discardArchive =
-  (screenshotId: string): AsyncThunk =>
+  (screenshotId: string): AppAsyncThunk =>
   async (dispatch, getState, { imageStore }) => {
     if ((await dispatch(verifyOriginal(screenshotId))) !== 'present') return;
     const path = selectScreenshot(getState(), screenshotId)?.archivedImage;
@@ -32,15 +32,38 @@ const discardArchive =
     if (path) await imageStore.remove(path).catch(rethrowAs('storage'));
   };
 
+type RemovalOutcome = 'deleted' | 'declined' | 'postponed';
+
+const deleteOriginals =
+  (archived: readonly Screenshot[]): AppAsyncThunk<RemovalOutcome> =>
+  async (dispatch, getState, { photoLibrary }) => {
+    if (!getState().device.isForeground) return 'postponed';
+    // A record that was deleted in the meantime has lost its archived image.
+    const batch = archived.filter(
+      ({ id }) => selectScreenshot(getState(), id)?.archivedImage,
+    );
+    if (batch.length === 0) return 'deleted';
+
+    const outcome = await photoLibrary
+      .deleteAssets(batch.map(({ assetId }) => assetId))
+      .catch(rethrowAs('photos'));
+    if (outcome === 'deleted')
+      dispatch(
+        updateScreenshots(
+          batch.map(({ id }) => id),
+          screenshot => setRemovedFromPhotos(screenshot, true),
+        ),
+      );
+    return outcome;
+  };
+
 /**
  * Archives the originals of `screenshots`, then deletes them behind one OS prompt. An original that
  * cannot be archived stays in Photos, and makes the call reject after the others are done.
  */
 export const removeFromPhotos =
-  (
-    screenshots: readonly Screenshot[],
-  ): AsyncThunk<'deleted' | 'declined' | 'postponed'> =>
-  (dispatch, getState, { locks, photoLibrary }) =>
+  (screenshots: readonly Screenshot[]): AppAsyncThunk<RemovalOutcome> =>
+  (dispatch, getState, { locks }) =>
     locks.photos.runExclusive(async () => {
       await dispatch(requirePermission('photos'));
 
@@ -59,27 +82,13 @@ export const removeFromPhotos =
         }
       }
 
-      if (!getState().device.isForeground) return 'postponed';
-      // A record that was deleted in the meantime has lost its archived image.
-      const batch = archived.filter(
-        ({ id }) => selectScreenshot(getState(), id)?.archivedImage,
-      );
-      const batchIds = batch.map(({ id }) => id);
-      const outcome =
-        batch.length === 0
-          ? 'deleted'
-          : await photoLibrary
-              .deleteAssets(batch.map(({ assetId }) => assetId))
-              .catch(rethrowAs('photos'));
-
-      if (outcome === 'deleted')
-        dispatch(
-          updateScreenshots(batchIds, screenshot =>
-            setRemovedFromPhotos(screenshot, true),
-          ),
-        );
-      else for (const id of batchIds) await dispatch(discardArchive(id));
-
-      if (failure) throw failure;
+      let outcome: RemovalOutcome | undefined;
+      try {
+        outcome = await dispatch(deleteOriginals(archived));
+      } finally {
+        if (outcome !== 'deleted')
+          for (const { id } of archived) await dispatch(discardArchive(id));
+      }
+      if (failure && outcome !== 'postponed') throw failure;
       return outcome;
     });

@@ -10,13 +10,13 @@ import { listAssetsAfter } from '../device/listAssetsAfter';
 import { selectScreenshot } from '../library/librarySelectors';
 import { selectScreenshots } from '../library/librarySlice';
 import { updateScreenshots } from '../library/saveScreenshots';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 
 /** `hidden` means that limited or revoked access makes it impossible to tell. */
-export type OriginalStatus = 'present' | 'removed' | 'hidden';
+type OriginalStatus = 'present' | 'removed' | 'hidden';
 
 const readOriginalStatus =
-  (assetId: string): AsyncThunk<OriginalStatus> =>
+  (assetId: string): AppAsyncThunk<OriginalStatus> =>
   async (dispatch, _getState, { photoLibrary }) => {
     const isPresent = await photoLibrary.hasAsset(assetId).catch(() => null);
     if (isPresent) return 'present';
@@ -28,7 +28,7 @@ const readOriginalStatus =
 
 /** Returns the status of each original, and saves those that changed in one batch. */
 export const verifyOriginals =
-  (screenshots: readonly Screenshot[]): AsyncThunk<OriginalStatus[]> =>
+  (screenshots: readonly Screenshot[]): AppAsyncThunk<OriginalStatus[]> =>
   async dispatch => {
     const statuses = await Promise.all(
       screenshots.map(({ assetId }) => dispatch(readOriginalStatus(assetId))),
@@ -52,7 +52,7 @@ export const verifyOriginals =
 
 /** Looks for the original in Photos, and records a deletion or a recovery made elsewhere. */
 export const verifyOriginal =
-  (screenshotId: string): AsyncThunk<OriginalStatus> =>
+  (screenshotId: string): AppAsyncThunk<OriginalStatus> =>
   async (dispatch, getState) => {
     const screenshot = selectScreenshot(getState(), screenshotId);
     const statuses =
@@ -62,7 +62,7 @@ export const verifyOriginal =
 
 /** Verifies the records that disagree with one listing of the screenshots album. */
 export const verifyLibrary =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   async (dispatch, getState, { photoLibrary }) => {
     const { permissions } = getState().device;
     const oldest = selectScreenshots(getState()).at(-1);

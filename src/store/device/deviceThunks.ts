@@ -6,7 +6,7 @@ import {
   type PermissionStatus,
 } from '../../services/Permissions';
 import type { Services } from '../../services/Services';
-import type { AppThunk, AsyncThunk } from '../types';
+import type { AppThunk, AppAsyncThunk } from '../types';
 import { invalidateTags } from './deviceQueries';
 import { clockRead, permissionRead } from './deviceSlice';
 
@@ -21,14 +21,14 @@ export const refreshClock =
   };
 
 export const readPermission =
-  (name: PermissionName): AsyncThunk<PermissionStatus> =>
+  (name: PermissionName): AppAsyncThunk<PermissionStatus> =>
   async (dispatch, _getState, { permissions }) => {
     const status = await permissions.getStatus(name);
     dispatch(permissionRead({ name, status }));
     return status;
   };
 
-export const refreshPermissions = (): AsyncThunk => async dispatch => {
+export const refreshPermissions = (): AppAsyncThunk => async dispatch => {
   await Promise.all(
     PERMISSION_NAMES.map(name => dispatch(readPermission(name))),
   );
@@ -36,7 +36,7 @@ export const refreshPermissions = (): AsyncThunk => async dispatch => {
 
 /** Prompts unless access is already granted, and returns the resulting status. */
 export const requestPermission =
-  (name: PermissionName): AsyncThunk<PermissionStatus> =>
+  (name: PermissionName): AppAsyncThunk<PermissionStatus> =>
   async (dispatch, _getState, { permissions }) => {
     const currentStatus = await dispatch(readPermission(name));
     if (grantsAccess(currentStatus)) return currentStatus;
@@ -49,14 +49,14 @@ export const requestPermission =
 
 /** Like `requestPermission`, but rejects when access is refused. */
 export const requirePermission =
-  (name: Exclude<PermissionName, 'notifications'>): AsyncThunk =>
+  (name: Exclude<PermissionName, 'notifications'>): AppAsyncThunk =>
   async dispatch => {
     if (!grantsAccess(await dispatch(requestPermission(name))))
       throw new OperationError(`${name}-permission`);
   };
 
 export const extendPhotoSelection =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   async (dispatch, _getState, { permissions }) => {
     await permissions.selectMorePhotos();
     await dispatch(readPermission('photos'));
@@ -64,6 +64,6 @@ export const extendPhotoSelection =
   };
 
 export const openSystemSettings =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   (_dispatch, _getState, { permissions }) =>
     permissions.openSettings();

@@ -7,7 +7,7 @@ import { rethrowAs } from '../../domain/OperationError';
 import type { PurchaseResult } from '../../services/Billing';
 import { selectNow } from '../device/deviceSlice';
 import { runUnattended } from '../notices/runUnattended';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import {
   selectEntitlement,
   selectEntitlementStatus,
@@ -20,7 +20,7 @@ import {
 } from './entitlementSlice';
 
 const readKeychain =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   (dispatch, getState, { locks, secureCounter }) =>
     locks.keychain.runExclusive(async () => {
       if (selectEntitlementStatus(getState()) === 'ready') return;
@@ -33,7 +33,7 @@ const readKeychain =
     });
 
 /** Writes the current entitlement. A failure is reported, and repaired by the next refresh. */
-export const writeKeychain = (): AsyncThunk =>
+export const writeKeychain = (): AppAsyncThunk =>
   runUnattended((_dispatch, getState, { locks, secureCounter }) =>
     locks.keychain.runExclusive(async () => {
       if (selectEntitlementStatus(getState()) !== 'ready') return;
@@ -44,7 +44,7 @@ export const writeKeychain = (): AsyncThunk =>
   );
 
 const applySubscription =
-  (subscription: Subscription): AsyncThunk =>
+  (subscription: Subscription): AppAsyncThunk =>
   (dispatch, _getState, { clock }) => {
     dispatch(
       entitlementChanged({
@@ -57,7 +57,7 @@ const applySubscription =
 
 /** Loads the entitlement and verifies it. An unreachable store leaves the last one in force. */
 export const refreshEntitlement =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   async (dispatch, getState, { billing, locks }) => {
     await dispatch(readKeychain());
     await locks.billing.runExclusive(async () => {
@@ -70,7 +70,7 @@ export const refreshEntitlement =
   };
 
 export const purchasePro =
-  (productId: string): AsyncThunk<PurchaseResult['kind']> =>
+  (productId: string): AppAsyncThunk<PurchaseResult['kind']> =>
   (dispatch, _getState, { billing, locks }) =>
     locks.billing.runExclusive(async () => {
       const result = await billing.purchase(productId);
@@ -82,7 +82,7 @@ export const purchasePro =
 export type RestoreOutcome = 'restored' | 'expired' | 'nothing-to-restore';
 
 export const restorePurchases =
-  (): AsyncThunk<RestoreOutcome> =>
+  (): AppAsyncThunk<RestoreOutcome> =>
   (dispatch, _getState, { billing, locks }) =>
     locks.billing.runExclusive(async () => {
       const subscription = await billing

@@ -1,12 +1,12 @@
 import {
   type Conflict,
   getDuplicateKey,
-  needsAnswer,
+  requiresConfirmation,
 } from '../../domain/conflicts';
 import { toTimestamp } from '../../domain/dates';
 import { type FailureKind, getFailureKind } from '../../domain/OperationError';
 import type { ExtractedEvent } from '../../domain/screenshot';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import { addEvent, checkConflict } from './eventThunks';
 import { combineUndos, type Undo } from './undo';
 
@@ -21,7 +21,7 @@ export interface EventCandidate {
 
 /** Checks `events` against the calendar and against each other, and sorts them by start. */
 export const checkCandidates =
-  (events: readonly ExtractedEvent[]): AsyncThunk<EventCandidate[]> =>
+  (events: readonly ExtractedEvent[]): AppAsyncThunk<EventCandidate[]> =>
   dispatch => {
     const earliestByKey = new Map<string | number, ExtractedEvent>();
     return Promise.all(
@@ -37,7 +37,7 @@ export const checkCandidates =
           const isCertain =
             event.dateAmbiguities.length === 0 &&
             !possibleDuplicate &&
-            !needsAnswer(conflict);
+            !requiresConfirmation(conflict);
           return { event, conflict, possibleDuplicate, isCertain };
         }),
     );
@@ -52,7 +52,7 @@ interface AddEventsResult {
 
 /** Adds events that the user has approved, conflicts included. */
 export const addEvents =
-  (events: readonly ExtractedEvent[]): AsyncThunk<AddEventsResult> =>
+  (events: readonly ExtractedEvent[]): AppAsyncThunk<AddEventsResult> =>
   async dispatch => {
     const undos: (Undo | null)[] = [];
     let failure: FailureKind | undefined;

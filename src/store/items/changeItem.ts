@@ -3,10 +3,10 @@ import type { Screenshot } from '../../domain/screenshot';
 import { invalidateTags } from '../device/deviceQueries';
 import { selectScreenshot } from '../library/librarySelectors';
 import { updateScreenshot } from '../library/saveScreenshots';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import type { Undo } from './undo';
 
-export interface ItemReference {
+interface ItemReference {
   id: string;
   screenshotId: string;
 }
@@ -27,7 +27,7 @@ export interface ItemKind<Item> {
   /** Returns `item` as it is stored when it has nothing on the device. */
   detachItem(item: Item): Item;
   /** Makes the calendar or the reminders match `after`, and returns `after` with its device ids. */
-  syncDevice(change: DeviceChange<Item>): AsyncThunk<Item | null>;
+  syncDevice(change: DeviceChange<Item>): AppAsyncThunk<Item | null>;
 }
 
 /** Maps the stored item, or null if there is none, to its next version, or to null to delete it. */
@@ -46,7 +46,7 @@ export const changeItem =
     { id, screenshotId }: ItemReference,
     update: ItemUpdate<Item>,
     restored?: { index: number; screenshot: Screenshot },
-  ): AsyncThunk<Undo | null> =>
+  ): AppAsyncThunk<Undo | null> =>
   (dispatch, getState, { clock, locks }) =>
     locks.items.runExclusive(async () => {
       const screenshot = selectScreenshot(getState(), screenshotId);
@@ -60,7 +60,7 @@ export const changeItem =
       const index = stored
         ? items.indexOf(stored)
         : (restored?.index ?? items.length);
-      const placeItem = (current: Screenshot, item: Item | null) => {
+      const replaceItem = (current: Screenshot, item: Item | null) => {
         const nextItems = kind
           .getItems(current)
           .filter(other => other.id !== id);
@@ -70,7 +70,7 @@ export const changeItem =
       const saveIntent = (fields: Partial<Item>) =>
         dispatch(
           updateScreenshot(screenshotId, current =>
-            placeItem(current, { ...before, ...fields }),
+            replaceItem(current, { ...before, ...fields }),
           ),
         );
 
@@ -85,7 +85,7 @@ export const changeItem =
               ? restored.screenshot
               : current;
           const next = {
-            ...placeItem(current, synced),
+            ...replaceItem(current, synced),
             reviewedAt,
           };
           return {

@@ -6,7 +6,7 @@ import {
   readDestinations,
 } from '../device/readDestinations';
 import { saveSettings } from '../settings/saveSettings';
-import type { AsyncThunk, RootState } from '../types';
+import type { AppAsyncThunk, RootState } from '../types';
 
 const DEFAULT_ID_SETTINGS = {
   calendar: 'calendarId',
@@ -34,7 +34,7 @@ export const resolveDestinations =
   (
     kind: DestinationKind,
     preferredId: string | null = null,
-  ): AsyncThunk<{ destinations: Destination[]; target: Destination }> =>
+  ): AppAsyncThunk<{ destinations: Destination[]; target: Destination }> =>
   async (dispatch, getState, services) => {
     await dispatch(requirePermission(kind));
     const destinations = await readDestinations(services, kind).catch(

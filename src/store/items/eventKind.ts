@@ -10,7 +10,7 @@ import { selectPermissions } from '../device/deviceSlice';
 import { requirePermission } from '../device/deviceThunks';
 import { selectScreenshots } from '../library/librarySlice';
 import { updateScreenshots } from '../library/saveScreenshots';
-import type { AppThunk, AsyncThunk } from '../types';
+import type { AppThunk, AppAsyncThunk } from '../types';
 import type { DeviceChange, ItemKind } from './changeItem';
 import { resolveDestinations } from './destinations';
 
@@ -71,7 +71,7 @@ const detachLinkedEvents =
   };
 
 const deleteOwnEntry =
-  (event: ExtractedEvent): AsyncThunk =>
+  (event: ExtractedEvent): AppAsyncThunk =>
   async (dispatch, _getState, { calendar }) => {
     await dispatch(requirePermission('calendar'));
     const entryId = await findOwnEntryId(calendar, event);
@@ -84,7 +84,7 @@ const writeOwnEntry =
   (
     { screenshot, before, saveIntent }: DeviceChange<ExtractedEvent>,
     after: ExtractedEvent,
-  ): AsyncThunk<ExtractedEvent> =>
+  ): AppAsyncThunk<ExtractedEvent> =>
   async (dispatch, _getState, { calendar }) => {
     await dispatch(requirePermission('calendar'));
     const timing = pinToDeviceZone(after);

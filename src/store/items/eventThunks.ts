@@ -8,7 +8,7 @@ import { getEventRange } from '../../domain/eventTiming';
 import type { EventFields } from '../../domain/itemForms';
 import { rethrowAs } from '../../domain/OperationError';
 import type { ExtractedEvent } from '../../domain/screenshot';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import { changeItem } from './changeItem';
 import { resolveDestinations } from './destinations';
 import { eventKind } from './eventKind';
@@ -51,13 +51,13 @@ export const saveEvent = (event: ExtractedEvent, fields: EventFields) =>
   changeItem(eventKind, event, stored => ({
     ...(stored ?? event),
     ...fields,
-    dateAmbiguities: [],
+    ...(fields.start !== event.start && { dateAmbiguities: [] }),
     editedByUser: true,
   }));
 
 /** Requires the calendar permission, and does not request it. */
 export const checkConflict =
-  (event: ComparableEvent): AsyncThunk<Conflict | null> =>
+  (event: ComparableEvent): AppAsyncThunk<Conflict | null> =>
   async (_dispatch, _getState, { calendar }) =>
     findConflict(
       event,
@@ -70,7 +70,7 @@ export const checkConflict =
 export const addEvent =
   (
     event: ExtractedEvent,
-  ): AsyncThunk<{ calendar: Destination; undo: Undo | null }> =>
+  ): AppAsyncThunk<{ calendar: Destination; undo: Undo | null }> =>
   async dispatch => {
     const { target: calendar } = await dispatch(
       resolveDestinations('calendar', event.calendarId),

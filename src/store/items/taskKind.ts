@@ -3,7 +3,7 @@ import { rethrowAs } from '../../domain/OperationError';
 import { type ExtractedTask, getOrigins } from '../../domain/screenshot';
 import { selectPermissions } from '../device/deviceSlice';
 import { requirePermission } from '../device/deviceThunks';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import type { DeviceChange, ItemKind } from './changeItem';
 import { resolveDestinations } from './destinations';
 
@@ -16,7 +16,7 @@ const detachTask = (task: ExtractedTask): ExtractedTask => ({
 
 /** Returns the id of the reminder that the app wrote for `task`, also if it was never stored. */
 const findOwnReminderId =
-  (task: ExtractedTask): AsyncThunk<string | null> =>
+  (task: ExtractedTask): AppAsyncThunk<string | null> =>
   async (dispatch, _getState, { reminders }) => {
     await dispatch(requirePermission('reminders'));
     return task.reminderId ?? reminders.findReminderId(task.id, task.remindAt);
@@ -26,7 +26,7 @@ const writeReminder =
   (
     { screenshot, before, saveIntent }: DeviceChange<ExtractedTask>,
     after: ExtractedTask,
-  ): AsyncThunk<ExtractedTask> =>
+  ): AppAsyncThunk<ExtractedTask> =>
   async (dispatch, _getState, { reminders }) => {
     const details = buildReminderDetails(after, screenshot);
     // `editedByUser` keeps the task, and so its id, through a re-process before the write is repeated.
@@ -48,11 +48,11 @@ const writeReminder =
   };
 
 /** Completes the reminder of a task that is done, and deletes that of an open or deleted task. */
-const retireReminder =
+const completeOrDeleteReminder =
   ({
     before,
     after,
-  }: DeviceChange<ExtractedTask>): AsyncThunk<ExtractedTask | null> =>
+  }: DeviceChange<ExtractedTask>): AppAsyncThunk<ExtractedTask | null> =>
   async (dispatch, _getState, { reminders }) => {
     const reminderId = await dispatch(findOwnReminderId(before));
     if (after?.state === 'done') {
@@ -96,6 +96,8 @@ export const taskKind: ItemKind<ExtractedTask> = {
       selectPermissions(getState()).reminders === 'granted';
     const hasReminder = before.reminderId !== null || hasUnconfirmedWrite;
     if (!hasReminder || after?.state === before.state) return after;
-    return dispatch(retireReminder(change)).catch(rethrowAs('reminders'));
+    return dispatch(completeOrDeleteReminder(change)).catch(
+      rethrowAs('reminders'),
+    );
   },
 };

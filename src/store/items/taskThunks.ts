@@ -4,7 +4,7 @@ import { getAlarmForDue } from '../../domain/reminderPresets';
 import { type ExtractedTask, getOrigins } from '../../domain/screenshot';
 import { selectScreenshot } from '../library/librarySelectors';
 import { updateScreenshot } from '../library/saveScreenshots';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import { changeItem } from './changeItem';
 import { taskKind } from './taskKind';
 import type { Undo } from './undo';
@@ -22,7 +22,7 @@ export const removeReminder = (task: ExtractedTask) =>
 
 /** Reopens a done task, with its reminder if the alarm is still ahead. */
 export const reopenTask =
-  (task: ExtractedTask): AsyncThunk<Undo | null> =>
+  (task: ExtractedTask): AppAsyncThunk<Undo | null> =>
   (dispatch, _getState, { clock }) => {
     const isAlarmAhead =
       task.remindAt === null || toTimestamp(task.remindAt) > clock.now();
@@ -58,21 +58,25 @@ export const setReminder = (
   });
 
 /** Saves the fields that the user confirmed, creating the task if it is new. */
-export const saveTask = (task: ExtractedTask, fields: TaskFields) =>
-  changeItem(taskKind, task, stored => ({
-    ...(stored ?? task),
-    ...fields,
-    ...(stored?.state === 'reminded' && {
-      remindAt: getAlarmForDue(stored, fields.due),
-    }),
-    dateAmbiguities: [],
-    editedByUser: true,
-    isStale: false,
-  }));
+export const saveTask =
+  (task: ExtractedTask, fields: TaskFields): AppAsyncThunk<Undo | null> =>
+  (dispatch, _getState, { clock }) =>
+    dispatch(
+      changeItem(taskKind, task, stored => ({
+        ...(stored ?? task),
+        ...fields,
+        ...(stored?.state === 'reminded' && {
+          remindAt: getAlarmForDue(stored, fields.due, clock.now()),
+        }),
+        ...(fields.due !== task.due && { dateAmbiguities: [] }),
+        editedByUser: true,
+        isStale: false,
+      })),
+    );
 
 /** Deletes `task` for good, also if a re-process dropped it while the user was deciding. */
 export const deleteTask =
-  (task: ExtractedTask): AsyncThunk<Undo | null> =>
+  (task: ExtractedTask): AppAsyncThunk<Undo | null> =>
   async (dispatch, getState) => {
     const screenshot = selectScreenshot(getState(), task.screenshotId);
     if (screenshot?.tasks.some(({ id }) => id === task.id))

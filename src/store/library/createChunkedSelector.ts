@@ -5,31 +5,22 @@ import { selectScreenshots } from './librarySlice';
 
 const CHUNK_SIZE = 100;
 
-const chunksByOldestRecord = new WeakMap<Screenshot, Screenshot[]>();
+/** Oldest first. */
+let previousChunks: Screenshot[][] = [];
 
-/** Returns the earlier array with the same records as `chunk`, if there is one. */
-function internChunk(chunk: Screenshot[]): Screenshot[] {
-  const oldestRecord = chunk.at(-1);
-  if (!oldestRecord) return chunk;
-  const earlier = chunksByOldestRecord.get(oldestRecord);
-  if (
-    earlier?.length === chunk.length &&
-    earlier.every((record, index) => record === chunk[index])
-  )
-    return earlier;
-  chunksByOldestRecord.set(oldestRecord, chunk);
-  return chunk;
-}
-
-/** Counts from the oldest record, so that a new screenshot changes only the first chunk. */
+/** Counts from the oldest record, so that a new screenshot changes only the newest chunk. */
 const selectChunks = createAppSelector([selectScreenshots], screenshots => {
   const chunks: Screenshot[][] = [];
   for (let end = screenshots.length; end > 0; end -= CHUNK_SIZE) {
-    chunks.push(
-      internChunk(screenshots.slice(Math.max(0, end - CHUNK_SIZE), end)),
-    );
+    const chunk = screenshots.slice(Math.max(0, end - CHUNK_SIZE), end);
+    const previous = previousChunks[chunks.length];
+    const isUnchanged =
+      previous?.length === chunk.length &&
+      previous.every((record, index) => record === chunk[index]);
+    chunks.push(isUnchanged ? previous : chunk);
   }
-  return chunks.reverse();
+  previousChunks = chunks;
+  return [...chunks].reverse();
 });
 
 /**

@@ -7,7 +7,7 @@ import { stopJobs } from '../queue/processQueue';
 import { saveSettings } from '../settings/saveSettings';
 import { storageCleared } from '../storageActions';
 import { ignoreAssets } from '../sync/ignoreAssets';
-import type { AppThunk, AsyncThunk } from '../types';
+import type { AppThunk, AppAsyncThunk } from '../types';
 import { selectScreenshot } from './librarySelectors';
 import { screenshotsRemoved, selectScreenshots } from './librarySlice';
 import { removeStoredImages } from './storedImages';
@@ -23,7 +23,7 @@ const beginDeletion =
   };
 
 const finishDeletion =
-  (ids: readonly string[]): AsyncThunk =>
+  (ids: readonly string[]): AppAsyncThunk =>
   (dispatch, _getState, { locks, repository }) =>
     locks.images.runExclusive(async () => {
       await Promise.all(ids.map(id => dispatch(removeStoredImages(id)))).catch(
@@ -34,7 +34,7 @@ const finishDeletion =
 
 /** Deletes records and their images. Photos, calendar entries and reminders are not touched. */
 export const deleteScreenshots =
-  (ids: readonly string[]): AsyncThunk =>
+  (ids: readonly string[]): AppAsyncThunk =>
   async (dispatch, getState) => {
     const screenshots = ids.flatMap(
       id => selectScreenshot(getState(), id) ?? [],
@@ -55,7 +55,7 @@ const clearStorage =
 
 /** Deletes every record, image and setting. Keeps `freeUsed` and the subscription. */
 export const deleteAllData =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   async (dispatch, getState, { imageStore, locks, repository }) => {
     try {
       dispatch(saveSettings(DEFAULT_SETTINGS));
@@ -77,7 +77,7 @@ export const deleteAllData =
 
 /** Completes a deletion that a kill or a failure interrupted. Records created since then stay. */
 export const resumeDeletion =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   async (dispatch, getState, { repository }) => {
     const deletion = repository.readPendingDeletion();
     if (!deletion) return;

@@ -1,4 +1,10 @@
-import { holdsLastCopy, type Screenshot } from '../../domain/screenshot';
+import type { Category } from '@snapsprig/contract';
+import {
+  hasResult,
+  holdsLastCopy,
+  type Screenshot,
+} from '../../domain/screenshot';
+import { searchScreenshots } from '../../domain/search';
 import { createAppSelector } from '../createAppSelector';
 import type { RootState } from '../types';
 import { createFilterSelector } from './createChunkedSelector';
@@ -23,3 +29,20 @@ export const selectFailedScreenshots = createFilterSelector(
 
 export const selectLastCopyCount = (state: RootState) =>
   selectScreenshots(state).filter(holdsLastCopy).length;
+
+/** A record has no category before its first result. A `category` of null selects every record. */
+export const selectScreenshotsInCategory = createAppSelector(
+  [selectScreenshots, (_state, category: Category | null) => category],
+  (screenshots, category) =>
+    category === null
+      ? screenshots
+      : screenshots.filter(
+          screenshot =>
+            screenshot.category === category && hasResult(screenshot),
+        ),
+);
+
+export const selectSearchResults = createAppSelector(
+  [selectScreenshots, (_state, terms: readonly string[]) => terms],
+  searchScreenshots,
+);

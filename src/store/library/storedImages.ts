@@ -1,6 +1,7 @@
 import { planArchive, planThumbnail } from '../../domain/imagePlans';
+import { rethrowAs } from '../../domain/OperationError';
 import type { LoadedImage } from '../../services/ImagePreparer';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import { selectScreenshot } from './librarySelectors';
 import { updateScreenshot } from './saveScreenshots';
 
@@ -23,7 +24,7 @@ export const storeImage =
     screenshotId: string,
     field: StoredImageField,
     image: LoadedImage,
-  ): AsyncThunk =>
+  ): AppAsyncThunk =>
   async (dispatch, getState, { imageStore, locks }) => {
     const path = getImagePath(screenshotId, field);
     const jpeg = await image.encodeJpeg(STORED_IMAGES[field].planImage(image));
@@ -31,7 +32,7 @@ export const storeImage =
     await locks.images
       .runExclusive(async () => {
         if (!selectScreenshot(getState(), screenshotId)) return;
-        await imageStore.save(path, jpeg);
+        await imageStore.save(path, jpeg).catch(rethrowAs('storage'));
         dispatch(updateScreenshot(screenshotId, () => ({ [field]: path })));
       })
       .finally(() => jpeg.release());
@@ -39,7 +40,7 @@ export const storeImage =
 
 /** Removes by path and not by field, since a file can exist before its path is saved. */
 export const removeStoredImages =
-  (screenshotId: string): AsyncThunk =>
+  (screenshotId: string): AppAsyncThunk =>
   async (_dispatch, _getState, { imageStore }) => {
     await imageStore.remove(getImagePath(screenshotId, 'thumbnail'));
     await imageStore.remove(getImagePath(screenshotId, 'archivedImage'));

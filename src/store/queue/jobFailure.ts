@@ -5,7 +5,13 @@ import type { PauseReason } from './queueSlice';
 const MAX_ATTEMPTS = 3;
 
 export interface PreparationFailure {
-  kind: 'stalled' | 'inaccessible' | 'undecodable' | 'too-tall' | 'storage';
+  kind:
+    | 'stalled'
+    | 'inaccessible'
+    | 'undecodable'
+    | 'unencodable'
+    | 'too-tall'
+    | 'storage';
 }
 
 export type JobFailure = ExtractionFailure | PreparationFailure;
@@ -29,6 +35,9 @@ export const FAILURE_POLICIES: Record<JobFailure['kind'], FailurePolicy> = {
   refused: { message: 'The reading service had a problem. Try again later.' },
   malformed: { message: "Couldn't read this screenshot" },
   stalled: { message: 'Photos took too long to load this screenshot.' },
+  unencodable: {
+    message: "Couldn't prepare this image. Free up some storage and try again.",
+  },
   inaccessible: {
     message:
       'This screenshot was deleted from Photos, or Snapsprig no longer has access to it.',

@@ -1,5 +1,5 @@
 import { selectScreenshot } from '../library/librarySelectors';
-import type { AppThunk, AsyncThunk } from '../types';
+import type { AppThunk, AppAsyncThunk } from '../types';
 import {
   type PreparationResult,
   prepareUploads,
@@ -9,7 +9,7 @@ import { selectIdsToPrepare } from './queueSelectors';
 
 /** Returns the uploads of a job, and starts preparing them unless that has begun. */
 export const getPreparation =
-  (screenshotId: string): AsyncThunk<PreparationResult> =>
+  (screenshotId: string): AppAsyncThunk<PreparationResult> =>
   async (dispatch, getState, { preparations }) => {
     const existing = preparations.get(screenshotId);
     if (existing) return existing.result;

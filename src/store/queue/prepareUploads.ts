@@ -1,8 +1,9 @@
 import { planUploads } from '@snapsprig/contract';
+import { getFailureKind } from '../../domain/OperationError';
 import { hasResult, type Screenshot } from '../../domain/screenshot';
 import type { JpegImage, LoadedImage } from '../../services/ImagePreparer';
 import { IMAGE_LOAD_TIMEOUT_MS, storeImage } from '../library/storedImages';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 import type { PreparationFailure } from './jobFailure';
 
 export type PreparationResult =
@@ -13,7 +14,7 @@ const loadSourceImage =
   (
     screenshot: Screenshot,
     signal: AbortSignal,
-  ): AsyncThunk<{ kind: 'ok'; image: LoadedImage } | PreparationFailure> =>
+  ): AppAsyncThunk<{ kind: 'ok'; image: LoadedImage } | PreparationFailure> =>
   async (_dispatch, _getState, { imagePreparer, imageStore, photoLibrary }) => {
     const { assetId, archivedImage, thumbnail } = screenshot;
     const hasOriginal = await photoLibrary.hasAsset(assetId).catch(() => false);
@@ -50,7 +51,7 @@ export const prepareUploads =
   (
     screenshot: Screenshot,
     signal: AbortSignal,
-  ): AsyncThunk<PreparationResult> =>
+  ): AppAsyncThunk<PreparationResult> =>
   async dispatch => {
     const source = await dispatch(loadSourceImage(screenshot, signal));
     if (source.kind !== 'ok') return source;
@@ -63,9 +64,11 @@ export const prepareUploads =
       if (screenshot.thumbnail === null)
         await dispatch(storeImage(screenshot.id, 'thumbnail', source.image));
       return { kind: 'ok', tiles };
-    } catch {
+    } catch (error) {
       releaseTiles(tiles);
-      return { kind: 'storage' };
+      return {
+        kind: getFailureKind(error) === 'storage' ? 'storage' : 'unencodable',
+      };
     } finally {
       source.image.release();
     }

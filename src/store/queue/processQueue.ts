@@ -1,7 +1,7 @@
 import { requeueInterruptedJob } from '../../domain/screenshot';
 import { selectScreenshot } from '../library/librarySelectors';
 import { updateScreenshots } from '../library/saveScreenshots';
-import type { AppThunk, AsyncThunk } from '../types';
+import type { AppThunk, AppAsyncThunk } from '../types';
 import { selectNextJobId, selectTier } from './queueSelectors';
 import {
   jobStarted,
@@ -56,7 +56,7 @@ const suspendQueue =
  * background, the running jobs are queued again and none starts until the queue is resumed.
  */
 export const processQueue =
-  (signal: AbortSignal): AsyncThunk =>
+  (signal: AbortSignal): AppAsyncThunk =>
   async (dispatch, getState, { jobs }) => {
     const abortEvent = new Promise(resolve =>
       signal.addEventListener('abort', resolve),

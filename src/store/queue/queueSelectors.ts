@@ -69,7 +69,7 @@ export const selectIdsToPrepare = createAppSelector(
   ],
 );
 
-export type QueueStatus = 'idle' | 'running' | 'over-quota' | PauseReason;
+type QueueStatus = 'idle' | 'running' | 'over-quota' | PauseReason;
 
 export function selectQueueStatus(state: RootState): QueueStatus {
   if (selectQueuedCount(state) === 0) return 'idle';
@@ -81,4 +81,14 @@ export function selectQueueStatus(state: RootState): QueueStatus {
   if (!state.device.isOnline) return 'unreachable';
   if (state.queue.delays.some(({ isMandatory }) => isMandatory)) return 'busy';
   return state.queue.pause?.reason ?? 'running';
+}
+
+/** Tells whether a job that can run has yet to succeed or fail. One that failed may never finish. */
+export function selectHasUntriedJobs(state: RootState): boolean {
+  return (
+    selectQueueStatus(state) !== 'over-quota' &&
+    selectQueuedScreenshots(state).some(
+      ({ id }) => !state.queue.failureCounts[id],
+    )
+  );
 }

@@ -15,7 +15,7 @@ import { selectScreenshot } from '../library/librarySelectors';
 import { updateScreenshot } from '../library/saveScreenshots';
 import { runUnattended } from '../notices/runUnattended';
 import { selectSettings } from '../settings/settingsSlice';
-import type { AppThunk, AsyncThunk } from '../types';
+import type { AppThunk, AppAsyncThunk } from '../types';
 import { applyFailure, FAILURE_POLICIES, type JobFailure } from './jobFailure';
 import { getPreparation } from './preparations';
 import {
@@ -37,7 +37,7 @@ const extractScreenshot =
     screenshot: Screenshot,
     tier: Tier,
     signal: AbortSignal,
-  ): AsyncThunk<ExtractionResult | JobFailure> =>
+  ): AppAsyncThunk<ExtractionResult | JobFailure> =>
   async (dispatch, _getState, { extractionClient }) => {
     const preparation = await dispatch(getPreparation(screenshot.id));
     if (preparation.kind !== 'ok') return preparation;
@@ -134,7 +134,7 @@ const recordFailure =
 
 /** Runs one attempt and records its outcome, unless `signal` aborts first. Never rejects. */
 export const runJob =
-  (screenshot: Screenshot, tier: Tier, signal: AbortSignal): AsyncThunk =>
+  (screenshot: Screenshot, tier: Tier, signal: AbortSignal): AppAsyncThunk =>
   async dispatch => {
     try {
       dispatch(

@@ -22,10 +22,13 @@ export const markReviewed =
           : { reviewedAt: toInstant(now) },
       ),
     );
-    return updateScreenshots(ids, () => ({ reviewedAt: null }));
+    return reopenReview(ids);
   };
 
-function moveItems<Item extends ExtractedEvent | ExtractedTask>(
+export const reopenReview = (ids: readonly string[]) =>
+  updateScreenshots(ids, () => ({ reviewedAt: null }));
+
+function transitionItemStates<Item extends ExtractedEvent | ExtractedTask>(
   items: Item[],
   itemIds: ReadonlySet<string>,
   from: Item['state'],
@@ -48,12 +51,12 @@ export const dismissPastItems =
 
     dispatch(
       updateScreenshots(screenshotIds, ({ events, tasks }) => ({
-        events: moveItems(events, itemIds, 'pending', 'dismissed'),
-        tasks: moveItems(tasks, itemIds, 'open', 'done'),
+        events: transitionItemStates(events, itemIds, 'pending', 'dismissed'),
+        tasks: transitionItemStates(tasks, itemIds, 'open', 'done'),
       })),
     );
     return updateScreenshots(screenshotIds, ({ events, tasks }) => ({
-      events: moveItems(events, itemIds, 'dismissed', 'pending'),
-      tasks: moveItems(tasks, itemIds, 'done', 'open'),
+      events: transitionItemStates(events, itemIds, 'dismissed', 'pending'),
+      tasks: transitionItemStates(tasks, itemIds, 'done', 'open'),
     }));
   };

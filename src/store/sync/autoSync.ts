@@ -1,7 +1,6 @@
 import { DAY_MS, toInstant, toTimestamp } from '../../domain/dates';
 import { rethrowAs } from '../../domain/OperationError';
 import { grantsAccess } from '../../services/Permissions';
-import { createAppSelector } from '../createAppSelector';
 import { selectPermissions } from '../device/deviceSlice';
 import { requestPermission, requirePermission } from '../device/deviceThunks';
 import { listAssetsAfter } from '../device/listAssetsAfter';
@@ -10,13 +9,13 @@ import {
   selectIsPro,
 } from '../entitlement/entitlementSelectors';
 import { selectScreenshotsByAssetId } from '../library/librarySelectors';
-import { selectScreenshots } from '../library/librarySlice';
 import { noticeRaised } from '../notices/noticesSlice';
 import { enqueueAssets } from '../queue/enqueueAssets';
 import { selectAvailableQuota } from '../queue/queueSelectors';
 import { saveSettings } from '../settings/saveSettings';
 import { selectSettings } from '../settings/settingsSlice';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
+import { selectSkippedAssets } from './syncSelectors';
 
 /** A screenshot can reach the library well after its capture time, as when a cloud library syncs. */
 const SCAN_OVERLAP_MS = DAY_MS;
@@ -26,19 +25,9 @@ export const QUOTA_NOTICE = {
   body: 'You have used all your free extractions.',
 };
 
-/** Returns the assets that auto-sync skipped for lack of quota and that still have no record. */
-export const selectSkippedAssets = createAppSelector(
-  [state => state.settings.skippedAssets, selectScreenshots],
-  (skippedAssets, screenshots) => {
-    if (skippedAssets.length === 0) return skippedAssets;
-    const storedAssetIds = new Set(screenshots.map(({ assetId }) => assetId));
-    return skippedAssets.filter(({ assetId }) => !storedAssetIds.has(assetId));
-  },
-);
-
 /** Turning auto-sync on starts from now, so that it never uploads the backlog. */
 export const setAutoSync =
-  (isEnabled: boolean): AsyncThunk =>
+  (isEnabled: boolean): AppAsyncThunk =>
   async (dispatch, getState, { clock }) => {
     if (!isEnabled)
       return dispatch(
@@ -56,7 +45,7 @@ export const setAutoSync =
   };
 
 const showQuotaNoticeOnce =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   async (dispatch, getState, { notifier }) => {
     if (selectSettings(getState()).hasShownQuotaNotice) return;
     dispatch(saveSettings({ hasShownQuotaNotice: true }));
@@ -67,13 +56,14 @@ const showQuotaNoticeOnce =
 
 /** Queues the screenshots taken since the last scan, and records those that exceed the quota. */
 export const scanForScreenshots =
-  (): AsyncThunk =>
+  (): AppAsyncThunk =>
   (dispatch, getState, { clock, locks, photoLibrary }) =>
     locks.sync.runExclusive(async () => {
       const { autoSync, autoSyncEnabledAt, lastSyncAt } =
         selectSettings(getState());
+      const photoAccess = selectPermissions(getState()).photos;
       const canScan =
-        grantsAccess(selectPermissions(getState()).photos) &&
+        grantsAccess(photoAccess) &&
         selectEntitlementStatus(getState()) === 'ready';
       if (!autoSync || autoSyncEnabledAt === null || !canScan) return;
 
@@ -105,7 +95,8 @@ export const scanForScreenshots =
       dispatch(enqueueAssets(newAssets));
       dispatch(
         saveSettings({
-          lastSyncAt: scannedAt,
+          // Limited access hides new screenshots, which a scan under full access must still reach.
+          lastSyncAt: photoAccess === 'granted' ? scannedAt : lastSyncAt,
           skippedAssets: [...overQuotaAssets, ...skippedAssets],
         }),
       );

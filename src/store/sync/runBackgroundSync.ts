@@ -1,11 +1,11 @@
 import { refreshFromDevice } from '../launchApp';
 import { runUnattended } from '../notices/runUnattended';
 import { processQueue } from '../queue/processQueue';
-import type { AsyncThunk } from '../types';
+import type { AppAsyncThunk } from '../types';
 
 /** The body of the periodic background task. `signal` aborts before the OS ends the task. */
 export const runBackgroundSync =
-  (signal: AbortSignal): AsyncThunk =>
+  (signal: AbortSignal): AppAsyncThunk =>
   async (dispatch, _getState, { locks }) => {
     await dispatch(refreshFromDevice());
     await dispatch(runUnattended(processQueue(signal)));

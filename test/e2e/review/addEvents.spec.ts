@@ -2,6 +2,7 @@ import { createRecord, createEvent } from '../../support/records';
 import { expect, test } from './support/fixtures';
 import {
   AMBIGUOUS_DINNER,
+  BILL,
   CONCERT,
   createExistingEntry,
   createItemRecords,
@@ -222,4 +223,16 @@ test('an event that another screenshot has added shows "Already added"', async (
   await ui.pressButton('Keep existing');
   await expect(ui.caughtUpHeading).toBeVisible();
   await ui.expectCalendar([DENTIST_ENTRY]);
+});
+
+test('on Android, a reminder at the same time is not taken for the event', async ({
+  ui,
+}) => {
+  await ui.launchReview(
+    createItemRecords(createEvent('Bank', `${BILL.due}T09:00:00`), BILL),
+    { platform: 'android' },
+  );
+  await ui.createReminder(BILL.text, 'When due');
+  await ui.pressAdd('Bank');
+  await ui.expectCalendar([{ title: BILL.text }, { title: 'Bank' }]);
 });

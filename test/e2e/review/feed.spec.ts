@@ -275,3 +275,22 @@ test('the screenshot is one tap from a card and from the event sheet', async ({
   await page.keyboard.press('Escape');
   await expect(ui.getByRole('textbox', 'Title')).toHaveValue('Velvet Comets');
 });
+
+test('scrolling reaches the end of a long feed and of a long library', async ({
+  page,
+  ui,
+}) => {
+  await ui.launchLibrary(
+    Array.from({ length: 210 }, (_, index) =>
+      createRecord(index, { title: `Note ${index}` }),
+    ),
+  );
+  for (const tab of ['Library', 'Review']) {
+    await ui.openTab(tab);
+    await page.mouse.move(200, 600);
+    await expect(async () => {
+      await page.mouse.wheel(0, 4000);
+      expect(await ui.getByRole('button', /^Note 209/).count()).toBe(1);
+    }).toPass({ intervals: [50], timeout: 60_000 });
+  }
+});

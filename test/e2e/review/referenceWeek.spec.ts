@@ -56,7 +56,8 @@ function toUtc(wallTime: string, addedHours = 0) {
 
 function getExpectedNotes(title: string) {
   const record = WEEK_RECORDS.find(candidate => candidate.title === title);
-  return `${record?.summary}\n\nSnapsprig ${(record?.events[0] ?? record?.tasks[0])?.id}`;
+  const itemName = record?.events[0]?.id ?? `task ${record?.tasks[0]?.id}`;
+  return `${record?.summary}\n\nSnapsprig ${itemName}`;
 }
 
 test(`the reference week takes at most ${MAX_TAP_COUNT} taps from Library to "All caught up"`, async ({

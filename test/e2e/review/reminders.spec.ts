@@ -75,7 +75,7 @@ for (const platform of PLATFORMS) {
       keyPoints: ['Amount: $84.20'],
       tasks: [BILL],
     });
-    const notes = `The January bill.\n\n• Amount: $84.20\n\nSnapsprig ${record.tasks[0]?.id}`;
+    const notes = `The January bill.\n\n• Amount: $84.20\n\nSnapsprig task ${record.tasks[0]?.id}`;
     await ui.launchLibrary([record], { platform });
     await ui.openDetail('Electricity');
     await ui.pressButton('Create reminder');

@@ -1,8 +1,8 @@
 /** @jest-environment ./test/unit/dates/support/TimeZoneEnvironment.js */
 import { toInstant } from '../../../src/domain/dates';
 import { getReminderPresets } from '../../../src/domain/reminderPresets';
+import { selectTaskGroups } from '../../../src/store/items/itemSelectors';
 import { saveTask, setReminder } from '../../../src/store/items/taskThunks';
-import { selectTaskGroups } from '../../../src/store/review/reviewSelectors';
 import { launchStore } from './support/launchStore';
 import { addDays, describeEachDay } from './support/zones';
 

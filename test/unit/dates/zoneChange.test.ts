@@ -7,9 +7,9 @@ import {
 } from '../../../src/format/formatEvents';
 import { addEvent, saveEvent } from '../../../src/store/items/eventThunks';
 import {
-  selectIsAlreadyAdded,
   selectTaskGroups,
-} from '../../../src/store/review/reviewSelectors';
+  selectIsAlreadyAdded,
+} from '../../../src/store/items/itemSelectors';
 import { createEvent, TEST_TIME } from '../../support/records';
 import { launchStore } from './support/launchStore';
 import { setEnglishLocale } from './support/setEnglishLocale';

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { TaskRow } from '../../../components/TaskRow/TaskRow';
 import { Text } from '../../../components/Text/Text';
 import { hasResult, type Screenshot } from '../../../domain/screenshot';
-import { useDecide } from '../../../hooks/useDecide';
+import { useRunDecision } from '../../../hooks/useRunDecision';
 import { composeEvent } from '../../../interactions/eventInteractions';
 import { composeTask } from '../../../interactions/taskInteractions';
 import { GAP } from '../../../theme/metrics';
@@ -15,7 +15,7 @@ import { useStyles } from '../DetailScreen.styles';
 
 export function ItemSections({ screenshot }: { screenshot: Screenshot }) {
   const styles = useStyles();
-  const decide = useDecide();
+  const runDecision = useRunDecision();
   const { id, events, tasks } = screenshot;
   const renderAbsence = (itemName: string) => (
     <Text color="secondaryText">
@@ -33,7 +33,7 @@ export function ItemSections({ screenshot }: { screenshot: Screenshot }) {
           action={{
             label: 'New event',
             icon: Plus,
-            onPress: () => decide(composeEvent(id)),
+            onPress: () => runDecision(composeEvent(id)),
           }}
         />
         <Column gap={GAP}>
@@ -51,7 +51,7 @@ export function ItemSections({ screenshot }: { screenshot: Screenshot }) {
           action={{
             label: 'New task',
             icon: Plus,
-            onPress: () => decide(composeTask(id)),
+            onPress: () => runDecision(composeTask(id)),
           }}
         />
         <Column gap={GAP}>

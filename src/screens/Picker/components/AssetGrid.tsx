@@ -2,12 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import { useMemo } from 'react';
 import { Button } from '../../../components/Button/Button';
-import {
-  EmptyState,
-  LoadingState,
-} from '../../../components/EmptyState/EmptyState';
+import { EmptyState } from '../../../components/EmptyState/EmptyState';
 import { Column, Row } from '../../../components/Layout/Layout';
 import { List } from '../../../components/List/List';
+import { LoadingState } from '../../../components/LoadingState/LoadingState';
 import { PhotoAccessNotice } from '../../../components/PhotoAccessNotice/PhotoAccessNotice';
 import { Text } from '../../../components/Text/Text';
 import type { PhotoAsset } from '../../../domain/photoAsset';

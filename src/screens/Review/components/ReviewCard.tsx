@@ -7,11 +7,11 @@ import { TaskRow } from '../../../components/TaskRow/TaskRow';
 import { Text } from '../../../components/Text/Text';
 import { ThumbnailButton } from '../../../components/Thumbnail/ThumbnailButton';
 import { Touchable } from '../../../components/Touchable/Touchable';
-import { isPastEvent, isPastTask } from '../../../domain/review';
+import { hasEnded } from '../../../domain/eventTiming';
 import { formatCaptureDay } from '../../../format/formatDates';
 import { useNow, useScreenshot } from '../../../hooks/useAppSelector';
-import { useDecide } from '../../../hooks/useDecide';
 import { useOpenDetail } from '../../../hooks/useOpenDetail';
+import { useRunDecision } from '../../../hooks/useRunDecision';
 import { CATEGORY_APPEARANCE } from '../../../theme/categoryAppearance';
 import { useTextLayout } from '../../../theme/useTextLayout';
 import { finishReview } from '../reviewInteractions';
@@ -27,7 +27,7 @@ export const ReviewCard = memo(function ReviewCard({
 }) {
   const now = useNow();
   const { isCompact } = useTextLayout();
-  const decide = useDecide();
+  const runDecision = useRunDecision();
   const openDetail = useOpenDetail(screenshotId);
   const screenshot = useScreenshot(screenshotId);
   if (!screenshot) return null;
@@ -36,8 +36,8 @@ export const ReviewCard = memo(function ReviewCard({
   const keyPoints = screenshot.keyPoints
     .filter(keyPoint => !summary.includes(keyPoint))
     .slice(0, MAX_KEY_POINT_COUNT);
-  const events = screenshot.events.filter(event => !isPastEvent(event, now));
-  const tasks = screenshot.tasks.filter(task => !isPastTask(task));
+  const events = screenshot.events.filter(event => !hasEnded(event, now));
+  const tasks = screenshot.tasks.filter(task => !task.isStale);
 
   return (
     <Column role="article" aria-label={title} style={styles.block}>
@@ -54,7 +54,7 @@ export const ReviewCard = memo(function ReviewCard({
                   </Text>
                 )}
               </Row>
-              <Touchable onPress={() => decide(finishReview(screenshot))}>
+              <Touchable onPress={() => runDecision(finishReview(screenshot))}>
                 <Chip label="Done" tone="plain" isLarge />
               </Touchable>
             </Row>

@@ -5,7 +5,7 @@ import { Column } from '../../../components/Layout/Layout';
 import { Text } from '../../../components/Text/Text';
 import { formatNumber, formatItemCounts } from '../../../format/formatCount';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useDecide } from '../../../hooks/useDecide';
+import { useRunDecision } from '../../../hooks/useRunDecision';
 import {
   selectReviewCount,
   selectReviewFeed,
@@ -16,7 +16,7 @@ import { styles } from '../ReviewScreen.styles';
 import { ProgressRing } from './ProgressRing';
 
 export function ReviewHero() {
-  const decide = useDecide();
+  const runDecision = useRunDecision();
   const { isCompact } = useTextLayout();
   const { undecided, reviewedTodayCount } = useAppSelector(selectReviewFeed);
   const reviewCount = useAppSelector(selectReviewCount);
@@ -36,7 +36,7 @@ export function ReviewHero() {
             label={`${isCompact ? 'Add all' : 'Add all events'} (${undecided.events.length})`}
             icon={CalendarCheck}
             style={styles.heroAction}
-            onPress={() => decide(addAllEvents(undecided.events))}
+            onPress={() => runDecision(addAllEvents(undecided.events))}
           />
         ) : (
           <Text color="onTint">{formatItemCounts(undecided)}</Text>

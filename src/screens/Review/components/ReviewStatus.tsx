@@ -4,24 +4,25 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { EmptyState } from '../../../components/EmptyState/EmptyState';
 import { Column } from '../../../components/Layout/Layout';
 import { Notice } from '../../../components/Notice/Notice';
+import { PlanErrorNotice } from '../../../components/PlanErrorNotice/PlanErrorNotice';
 import { QueueBanner } from '../../../components/QueueBanner/QueueBanner';
 import { SkippedNotice } from '../../../components/SkippedNotice/SkippedNotice';
 import { formatCount } from '../../../format/formatCount';
 import { useAddScreenshotsAction } from '../../../hooks/useAddScreenshotsAction';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useProcessAssets } from '../../../hooks/useProcessAssets';
-import { useRunThunk } from '../../../hooks/useRunThunk';
+import { useRunExclusively } from '../../../hooks/useRunExclusively';
 import { confirmDeletion } from '../../../interactions/confirmDeletion';
 import { selectFailedScreenshots } from '../../../store/library/librarySelectors';
 import { selectQueuedCount } from '../../../store/queue/queueSelectors';
 import { selectReviewCount } from '../../../store/review/reviewSelectors';
-import { selectSkippedAssets } from '../../../store/sync/autoSync';
+import { selectSkippedAssets } from '../../../store/sync/syncSelectors';
 import { GAP } from '../../../theme/metrics';
 import { styles } from '../ReviewScreen.styles';
 
 /** Shows what has not reached the feed, with its remedy, or that nothing is left. */
 export function ReviewStatus() {
-  const runThunk = useRunThunk();
+  const runExclusively = useRunExclusively();
   const processAssets = useProcessAssets();
   const addAction = useAddScreenshotsAction();
   const failedScreenshots = useAppSelector(selectFailedScreenshots);
@@ -42,6 +43,7 @@ export function ReviewStatus() {
   }
   return (
     <Column gap={GAP} style={styles.block}>
+      {hasQueued && <PlanErrorNotice />}
       <QueueBanner />
       {hasFailed && (
         <Notice
@@ -52,7 +54,7 @@ export function ReviewStatus() {
           actions={[
             {
               label: 'Delete',
-              onPress: () => runThunk(confirmDeletion(failedScreenshots)),
+              onPress: () => runExclusively(confirmDeletion(failedScreenshots)),
             },
             {
               label: 'Retry',

@@ -6,8 +6,8 @@ import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import type { Screenshot } from '../../../domain/screenshot';
 import { formatCount } from '../../../format/formatCount';
-import { useDecide } from '../../../hooks/useDecide';
 import { useOpenDetail } from '../../../hooks/useOpenDetail';
+import { useRunDecision } from '../../../hooks/useRunDecision';
 import { createDecision } from '../../../interactions/decisions';
 import { markReviewed } from '../../../store/review/reviewThunks';
 import { styles } from '../ReviewScreen.styles';
@@ -17,9 +17,9 @@ export function SummariesHeader({
 }: {
   screenshots: readonly Screenshot[];
 }) {
-  const decide = useDecide();
+  const runDecision = useRunDecision();
   const markAllReviewed = () =>
-    decide(
+    runDecision(
       createDecision(
         `Reviewed ${formatCount(screenshots.length, 'screenshot')}`,
         markReviewed(screenshots),

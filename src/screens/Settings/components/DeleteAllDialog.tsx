@@ -13,7 +13,7 @@ import { verifyLibrary } from '../../../store/cleanup/verifyOriginals';
 import { deleteAllData } from '../../../store/library/deleteScreenshots';
 import { selectLastCopyCount } from '../../../store/library/librarySelectors';
 import { runUnattended } from '../../../store/notices/runUnattended';
-import type { AsyncThunk } from '../../../store/types';
+import type { AppAsyncThunk } from '../../../store/types';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -52,12 +52,13 @@ function DeleteAllDialog({ close }: { close: CloseOverlay<true> }) {
 }
 
 /** Deletes all data after a typed confirmation. Resolves with whether it did. */
-export const confirmDeleteAll = (): AsyncThunk<boolean> => async dispatch => {
-  // The dialog's count of last copies updates when this finishes.
-  void dispatch(runUnattended(verifyLibrary()));
-  if (!(await showOverlay<true>(close => <DeleteAllDialog close={close} />)))
-    return false;
-  await dispatch(deleteAllData());
-  showToast({ message: 'All data deleted' });
-  return true;
-};
+export const confirmDeleteAll =
+  (): AppAsyncThunk<boolean> => async dispatch => {
+    // The dialog's count of last copies updates when this finishes.
+    void dispatch(runUnattended(verifyLibrary()));
+    if (!(await showOverlay<true>(close => <DeleteAllDialog close={close} />)))
+      return false;
+    await dispatch(deleteAllData());
+    showToast({ message: 'All data deleted' });
+    return true;
+  };

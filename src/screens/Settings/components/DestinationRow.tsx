@@ -3,7 +3,7 @@ import {
   type ListRowProps,
 } from '../../../components/ListRow/ListRow';
 import { useDestination } from '../../../hooks/useDestination';
-import { useRunThunk } from '../../../hooks/useRunThunk';
+import { useRunExclusively } from '../../../hooks/useRunExclusively';
 import { pickDestination } from '../../../interactions/pickDestination';
 import type { DestinationKind } from '../../../store/device/readDestinations';
 import { setDefaultDestination } from '../../../store/items/destinations';
@@ -12,13 +12,15 @@ export function DestinationRow({
   kind,
   ...rowProps
 }: ListRowProps & { kind: DestinationKind }) {
-  const runThunk = useRunThunk();
+  const runExclusively = useRunExclusively();
   const destination = useDestination(kind);
 
   const pickDefault = async () => {
-    const destinationId = await runThunk(pickDestination(kind, rowProps.label));
+    const destinationId = await runExclusively(
+      pickDestination(kind, rowProps.label),
+    );
     if (destinationId)
-      await runThunk(setDefaultDestination(kind, destinationId));
+      await runExclusively(setDefaultDestination(kind, destinationId));
   };
   return (
     <ListRow

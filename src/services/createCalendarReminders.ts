@@ -1,16 +1,17 @@
 import type {
+  CalendarEntry,
   CalendarEntryDetails,
   ReminderDetails,
-} from '../../domain/calendarEntry';
+} from '../domain/calendarEntry';
 import {
   MINUTE_MS,
   type TimeRange,
   toInstant,
   toTimestamp,
-} from '../../domain/dates';
-import type { Clock } from '../../services/Clock';
-import type { Reminders } from '../../services/Reminders';
-import type { DeviceCalendar } from './createCalendar';
+} from '../domain/dates';
+import type { Calendar } from './Calendar';
+import type { Clock } from './Clock';
+import type { Reminders } from './Reminders';
 
 const EVENT_DURATION_MS = 15 * MINUTE_MS;
 
@@ -40,8 +41,10 @@ function toEntryDetails({
 }
 
 /** Android has no system reminder store, so a reminder is a calendar event that alerts at its start. */
-export function createAndroidReminders(
-  calendar: DeviceCalendar,
+export function createCalendarReminders(
+  calendar: Calendar & {
+    getEntry(entryId: string): Promise<CalendarEntry | null | undefined>;
+  },
   clock: Clock,
 ): Reminders {
   return {
