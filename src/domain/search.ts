@@ -36,8 +36,12 @@ export function searchScreenshots(
   terms: readonly string[],
 ): Screenshot[] {
   if (terms.length === 0) return [];
+  // A longer term rules out more records, and is faster to scan for.
+  const longestFirst = [...terms].sort(
+    (first, second) => second.length - first.length,
+  );
   return screenshots.filter(({ searchText }) =>
-    terms.every(term => searchText.includes(term)),
+    longestFirst.every(term => searchText.includes(term)),
   );
 }
 
@@ -62,25 +66,24 @@ export function splitMatches(
   const characters = text.match(/[^][\u0300-\u036f]*/gu) ?? [];
   const foldedCharacters = characters.map(foldCharacter);
   const foldedText = foldedCharacters.join('');
-  const characterIndexes = foldedCharacters.flatMap((folded, index) =>
-    Array<number>(folded.length).fill(index),
-  );
 
-  const matchedIndexes = new Set<number>();
+  const isOffsetMatched = new Array<boolean>(foldedText.length).fill(false);
   for (const term of terms) {
     for (
-      let offset = foldedText.indexOf(term);
-      offset >= 0;
-      offset = foldedText.indexOf(term, offset + 1)
+      let start = foldedText.indexOf(term);
+      start >= 0;
+      start = foldedText.indexOf(term, start + 1)
     ) {
-      for (const index of characterIndexes.slice(offset, offset + term.length))
-        matchedIndexes.add(index);
+      isOffsetMatched.fill(true, start, start + term.length);
     }
   }
 
   const segments: TextSegment[] = [];
+  let offset = 0;
   characters.forEach((character, index) => {
-    const isMatch = matchedIndexes.has(index);
+    const start = offset;
+    offset += foldedCharacters[index]?.length ?? 0;
+    const isMatch = isOffsetMatched.slice(start, offset).includes(true);
     const lastSegment = segments.at(-1);
     if (lastSegment?.isMatch === isMatch) lastSegment.text += character;
     else segments.push({ text: character, isMatch });
@@ -95,11 +98,11 @@ export function getSearchExcerpt(
 ): string {
   const foldedTitle = foldText(screenshot.title);
   const bodyTerms = terms.filter(term => !foldedTitle.includes(term));
-  const countTerms = (field: string) =>
-    bodyTerms.filter(term => foldText(field).includes(term)).length;
-  const bestField = getBodyFields(screenshot).reduce((best, field) =>
-    countTerms(field) > countTerms(best) ? field : best,
-  );
+  const fields = getBodyFields(screenshot);
+  const termCounts = fields
+    .map(foldText)
+    .map(field => bodyTerms.filter(term => field.includes(term)).length);
+  const bestField = fields[termCounts.indexOf(Math.max(...termCounts))] ?? '';
 
   const [lead, match] = splitMatches(bestField, bodyTerms);
   if (!lead || lead.isMatch || !match) return bestField;

@@ -1,9 +1,17 @@
+import { StyleSheet } from 'react-native';
 import { COLORS, type Colors } from './colors';
 
-/** A fill and the text color that is readable on it. */
-interface Tone {
-  background: string;
-  foreground: string;
+/** A tone is a fill and the text color that is readable on it. */
+function createTone(
+  background: string,
+  foreground: string,
+  borderColor = background,
+) {
+  const styles = StyleSheet.create({
+    fill: { backgroundColor: background, borderColor },
+    text: { color: foreground },
+  });
+  return { background, foreground, styles };
 }
 
 /** Tailwind's 100, 800, 950 and 200 shades. */
@@ -18,10 +26,6 @@ const HUE_SHADES = {
 } as const;
 
 export function createTones(colors: Colors, isDark: boolean) {
-  const createTone = (background: string, foreground: string): Tone => ({
-    background,
-    foreground,
-  });
   const createHueTone = (hue: keyof typeof HUE_SHADES) => {
     const [shade100, shade800, shade950, shade200] = HUE_SHADES[hue];
     return isDark
@@ -30,7 +34,7 @@ export function createTones(colors: Colors, isDark: boolean) {
   };
   return {
     brand: createTone(COLORS.light.primary, COLORS.light.onPrimary),
-    plain: createTone(colors.surface, colors.text),
+    plain: createTone(colors.surface, colors.text, colors.border),
     neutral: createTone(colors.inset, colors.secondaryText),
     positive: createTone(colors.tint, colors.onTint),
     warning: createTone(colors.warning, colors.onWarning),

@@ -23,19 +23,11 @@ export const Chip = memo(function Chip({
   trailingIcon,
   isLarge,
 }: ChipProps) {
-  const { colors, tones } = useTheme();
-  const { background, foreground } = tones[tone];
-  const borderColor = tone === 'plain' ? colors.border : background;
+  const toneStyles = useTheme().tones[tone].styles;
   return (
-    <View
-      style={[
-        styles.chip,
-        isLarge && styles.large,
-        { backgroundColor: background, borderColor },
-      ]}
-    >
+    <View style={[styles.chip, isLarge && styles.large, toneStyles.fill]}>
       {icon && <Icon glyph={icon} size={13} tone={tone} />}
-      <Text variant="chip" style={{ color: foreground }}>
+      <Text variant="chip" style={toneStyles.text}>
         {label}
       </Text>
       {trailingIcon && <Icon glyph={trailingIcon} size={14} tone={tone} />}

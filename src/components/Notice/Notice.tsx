@@ -24,17 +24,17 @@ export function Notice({
   icon = TriangleAlert,
   actions = [],
 }: NoticeProps) {
-  const { background, foreground } = useTheme().tones[tone];
+  const toneStyles = useTheme().tones[tone].styles;
   return (
-    <Row wrap gap={8} style={[styles.notice, { backgroundColor: background }]}>
+    <Row wrap gap={8} style={[styles.notice, toneStyles.fill]}>
       <Row fill basis={200} gap={10} align="flex-start">
         <Icon glyph={icon} tone={tone} />
         <Column fill gap={2}>
-          <Text variant="label" style={{ color: foreground }}>
+          <Text variant="label" style={toneStyles.text}>
             {title}
           </Text>
           {message !== undefined && (
-            <Text variant="detail" style={{ color: foreground }}>
+            <Text variant="detail" style={toneStyles.text}>
               {message}
             </Text>
           )}
