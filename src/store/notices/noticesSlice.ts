@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { FailureKind } from '../../domain/OperationError';
 
 /** Something that work without a waiting screen has to tell the user. */
-export type Notice = FailureKind | 'quota-exhausted';
+type Notice = FailureKind | 'quota-exhausted';
 
 const initialState: { pending: Notice | null } = { pending: null };
 
