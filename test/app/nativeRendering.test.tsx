@@ -7,6 +7,9 @@ import { createPhoto, TEST_TIME } from '../support/records';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
+// React Native loads its modules lazily, so a cold run compiles them during the test.
+jest.setTimeout(240_000);
+
 // The browser tests run on react-native-web. This one runs on React Native's own components.
 test('the core job works on the native renderer', async () => {
   jest.useFakeTimers({ now: TEST_TIME });

@@ -5,10 +5,10 @@ import {
 } from '@shopify/flash-list';
 import {
   type ReactNode,
-  useDeferredValue,
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useListProps } from './useListProps';
@@ -29,6 +29,16 @@ function Cell({ onLayout, ...props }: ViewProps) {
 /** Enough rows to fill a phone's screen. */
 const FIRST_PAINT_ROW_COUNT = 7;
 
+/** Not `useDeferredValue`: FlashList changes its state as it renders, so its render must not be interrupted. */
+function useIsFirstPaint(viewKey: string): boolean {
+  const [paintedKey, setPaintedKey] = useState<string>();
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPaintedKey(viewKey));
+    return () => cancelAnimationFrame(frame);
+  }, [viewKey]);
+  return paintedKey !== viewKey;
+}
+
 interface ListProps<Item> extends FlashListProps<Item> {
   data: readonly Item[];
   header?: ReactNode;
@@ -47,8 +57,7 @@ export function List<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const listProps = useListProps(listRef, header);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [viewKey]);
-  const isFirstPaint =
-    useDeferredValue<string | null>(viewKey, null) !== viewKey;
+  const isFirstPaint = useIsFirstPaint(viewKey);
   return (
     <FlashList
       ref={listRef}
