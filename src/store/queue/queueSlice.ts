@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  prepareAutoBatched,
+} from '@reduxjs/toolkit';
 import type { Tier } from '@snapsprig/contract';
 import { connectivityChanged, foregroundChanged } from '../device/deviceSlice';
 
@@ -12,9 +16,14 @@ export interface Delay {
   isMandatory: boolean;
 }
 
+interface RunningJob {
+  screenshotId: string;
+  tier: Tier;
+}
+
 /** The state of this process's run. The queue itself is the records with a queued status. */
 interface QueueState {
-  runningJobs: { screenshotId: string; tier: Tier }[];
+  runningJobs: RunningJob[];
   delays: Delay[];
   /** Failures by screenshot id, including those that use no attempt. */
   failureCounts: Record<string, number>;
@@ -54,20 +63,27 @@ export const queueSlice = createSlice({
       endOptionalDelays(state);
       if (state.delays.length === 0) state.pause = null;
     },
-    jobStarted(
-      state,
-      { payload }: PayloadAction<QueueState['runningJobs'][number]>,
-    ) {
-      state.runningJobs.push(payload);
+    // These three render with the next frame, so that the next upload does not wait for the UI.
+    jobStarted: {
+      prepare: prepareAutoBatched<RunningJob>(),
+      reducer(state, { payload }: PayloadAction<RunningJob>) {
+        state.runningJobs.push(payload);
+      },
     },
-    jobStopped(state, { payload }: PayloadAction<string>) {
-      state.runningJobs = state.runningJobs.filter(
-        ({ screenshotId }) => screenshotId !== payload,
-      );
+    jobStopped: {
+      prepare: prepareAutoBatched<string>(),
+      reducer(state, { payload }: PayloadAction<string>) {
+        state.runningJobs = state.runningJobs.filter(
+          ({ screenshotId }) => screenshotId !== payload,
+        );
+      },
     },
-    jobSucceeded(state) {
-      state.settledCount += 1;
-      state.pause = null;
+    jobSucceeded: {
+      prepare: prepareAutoBatched<undefined>(),
+      reducer(state) {
+        state.settledCount += 1;
+        state.pause = null;
+      },
     },
     jobFailed(
       state,

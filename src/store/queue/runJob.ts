@@ -72,7 +72,7 @@ const recordSuccess =
         }),
       })),
     );
-    dispatch(jobSucceeded());
+    dispatch(jobSucceeded(undefined));
     if (isCharged) {
       dispatch(entitlementChanged({ freeUsed }));
       void dispatch(writeKeychain());
